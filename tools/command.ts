@@ -1,0 +1,13 @@
+/** A fault in the user's arguments or files. It is reported without a stack trace. */
+export class InputError extends Error {}
+
+/** Runs the main function of a command-line tool, and exits with status 1 if it fails. */
+export function runCommand(main: () => Promise<void>): void {
+  main().catch((error: NodeJS.ErrnoException) => {
+    const isInputError =
+      error instanceof InputError ||
+      /^ERR_PARSE_ARGS/.test((error as NodeJS.ErrnoException).code ?? '');
+    console.error(isInputError ? error.message : error);
+    process.exit(1);
+  });
+}
