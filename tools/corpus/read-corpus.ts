@@ -1,6 +1,6 @@
 import { normalizeLetters } from '../../src/romanian/letters';
 import { InputError } from '../command';
-import { readLineBatches } from './read-lines';
+import { readRows } from './read-rows';
 
 export interface Sentence {
   readonly id: string;
@@ -21,38 +21,26 @@ export async function readCorpus(
   onSentence: (sentence: Sentence) => void,
   onRead?: (byteCount: number) => void,
 ): Promise<void> {
-  let lineNumber = 0;
-  const createError = (reason: string): InputError =>
-    new InputError(`${filePath}:${lineNumber}: ${reason}`);
-
-  for await (const lines of readLineBatches(filePath, onRead)) {
-    for (const line of lines) {
-      lineNumber++;
-      const fields = splitFields(line);
-      if (fields.length === 0) continue;
-      if (fields.length !== 3) {
-        throw createError(
-          `expected 3 tab-separated fields (id, language, text), found ${fields.length}`,
-        );
-      }
-      const [id, language, text] = fields;
-      if (LANGUAGE_HEADER.test(language)) continue;
-      if (!LANGUAGE_CODE.test(language)) {
-        throw createError(`expected a language code such as "ron" in field 2, found "${language}"`);
-      }
-      if (id === '') throw createError('the id in field 1 is empty');
-      if (ROMANIAN_LANGUAGE.test(language)) onSentence({ id, text: normalizeLetters(text) });
+  const handleRow = (fields: string[]): void => {
+    if (fields.length !== 3) {
+      throw new InputError(
+        `expected 3 tab-separated fields (id, language, text), found ${fields.length}`,
+      );
     }
-  }
+    const [id, language, text] = fields;
+    if (LANGUAGE_HEADER.test(language)) return;
+    if (!LANGUAGE_CODE.test(language)) {
+      throw new InputError(
+        `expected a language code such as "ron" in field 2, found "${language}"`,
+      );
+    }
+    if (id === '') throw new InputError('the id in field 1 is empty');
+    if (ROMANIAN_LANGUAGE.test(language)) onSentence({ id, text: normalizeLetters(text) });
+  };
+  await readRows(filePath, handleRow, onRead);
 }
 
-/** Drops the empty trailing cells and the quoting that spreadsheets add. */
-function splitFields(line: string): string[] {
-  const fields = line.split('\t').map((field) => unquoteField(field.trim()));
-  while (fields.at(-1) === '') fields.pop();
-  return fields;
-}
-
-function unquoteField(field: string): string {
-  return /^"([^"]|"")*"$/.test(field) ? field.slice(1, -1).replaceAll('""', '"') : field;
+/** The fixed tenth of the project's corpus that no training step reads. */
+export function isHeldOut(sentence: Sentence): boolean {
+  return Number(sentence.id) % 10 === 0;
 }

@@ -1,0 +1,76 @@
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { InputError } from '../command';
+import { readRows } from './read-rows';
+
+export const SOURCE_GROUPS = ['talk', 'prose'] as const;
+export type SourceGroup = (typeof SOURCE_GROUPS)[number];
+
+export interface Source {
+  readonly path: string;
+  readonly byteCount: number;
+  readonly group: SourceGroup;
+  /** `open` when the source states a licence that allows this use. */
+  readonly rights: string;
+  readonly origin: string;
+  readonly register: string;
+  readonly licence: string;
+  readonly credit: string;
+}
+
+type SourceDescription = Omit<Source, 'path' | 'byteCount'>;
+
+export const SOURCE_TABLE_NAME = 'sources.tsv';
+const CORPUS_FILE_NAME = /\.tsv(\.gz)?$/i;
+
+const DEFAULT_DESCRIPTION: SourceDescription = {
+  group: 'prose',
+  rights: 'unstated',
+  origin: '',
+  register: '',
+  licence: 'none stated',
+  credit: '',
+};
+
+/** Lists the corpus files of `directory`, described by its optional sources.tsv. */
+export async function listSources(directory: string): Promise<Source[]> {
+  if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new InputError(`${directory}: not a directory`);
+  }
+  const descriptions = await readSourceTable(path.join(directory, SOURCE_TABLE_NAME));
+  return readdirSync(directory)
+    .filter((name) => CORPUS_FILE_NAME.test(name) && name !== SOURCE_TABLE_NAME)
+    .sort()
+    .map((name) => ({
+      path: path.join(directory, name),
+      byteCount: statSync(path.join(directory, name)).size,
+      ...(descriptions.get(name) ?? DEFAULT_DESCRIPTION),
+    }));
+}
+
+async function readSourceTable(tablePath: string): Promise<Map<string, SourceDescription>> {
+  const descriptions = new Map<string, SourceDescription>();
+  if (!existsSync(tablePath)) return descriptions;
+  let columns: string[] | undefined;
+  await readRows(tablePath, (fields) => {
+    if (!columns) {
+      columns = fields.map((field) => field.toLowerCase());
+      if (!columns.includes('file')) throw new InputError('the header has no "file" column');
+      return;
+    }
+    const row = Object.fromEntries(columns.map((column, index) => [column, fields[index]]));
+    const getValue = (column: keyof SourceDescription): string =>
+      row[column] || DEFAULT_DESCRIPTION[column];
+    const group = SOURCE_GROUPS.find((name) => name === getValue('group').toLowerCase());
+    if (!group) throw new InputError(`expected group "talk" or "prose", found "${row.group}"`);
+    descriptions.set(row.file, {
+      group,
+      rights: getValue('rights').toLowerCase(),
+      origin: getValue('origin'),
+      register: getValue('register'),
+      licence: getValue('licence'),
+      credit: getValue('credit'),
+    });
+  });
+  return descriptions;
+}
