@@ -121,3 +121,15 @@ export const THEME_SETTING: ChoiceSetting<'theme'> = {
 
 /** In display order, after the toggles. */
 export const CHOICE_SETTINGS: readonly ChoiceSetting[] = [SKIN_TONE_SETTING, THEME_SETTING];
+
+export const SETTING_KEYS: readonly (ToggleKey | ChoiceKey)[] = [
+  ...TOGGLE_SETTINGS,
+  ...CHOICE_SETTINGS,
+].map(({ key }) => key);
+
+/** Whether `key` names a setting and `value` is one of its values. */
+export function isSettingValue(key: unknown, value: unknown): boolean {
+  if (TOGGLE_SETTINGS.some((setting) => setting.key === key)) return typeof value === 'boolean';
+  const options = CHOICE_SETTINGS.find((setting) => setting.key === key)?.options ?? [];
+  return options.some((option) => option.value === value);
+}

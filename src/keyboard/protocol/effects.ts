@@ -24,7 +24,8 @@ export type Effect =
   /** Text for a running screen reader to speak. */
   | { readonly type: 'announce'; readonly text: string }
   /** Advances to the next system keyboard. */
-  | { readonly type: 'switchKeyboard' };
+  | { readonly type: 'switchKeyboard' }
+  | { readonly type: 'dismissKeyboard' };
 
 export interface KeyboardOutput {
   readonly scene: Scene;

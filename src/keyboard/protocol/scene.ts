@@ -126,7 +126,7 @@ export type IconName =
   | 'magnifyingglass'
   | 'xmark.circle.fill'
   | 'chevron.left'
-  | 'chevron.right'
+  | 'keyboard.chevron.compact.down'
   | 'clock'
   | 'face.smiling'
   | 'hand.raised'

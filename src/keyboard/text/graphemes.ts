@@ -24,6 +24,14 @@ export function getLastGrapheme(text: string): string {
   return splitGraphemes(text.slice(start)).pop() ?? '';
 }
 
+export function dropLastGraphemes(text: string, count: number): string {
+  let rest = text;
+  for (let index = 0; index < count && rest !== ''; index++) {
+    rest = rest.slice(0, -getLastGrapheme(rest).length);
+  }
+  return rest;
+}
+
 /** Returns the last `maxLength` code units, or one fewer if that would split a surrogate pair. */
 export function sliceEnd(text: string, maxLength: number): string {
   const start = text.length - maxLength;

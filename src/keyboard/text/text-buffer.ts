@@ -1,6 +1,6 @@
 import type { Effect, TextEffect } from '../protocol/effects';
 import { MAX_SNAPSHOT_LENGTH, type TextSnapshot } from '../protocol/events';
-import { getLastGrapheme, sliceEnd, sliceStart } from './graphemes';
+import { dropLastGraphemes, sliceEnd, sliceStart } from './graphemes';
 
 /** A whole text field, split at its selection, for hosts that own their text. */
 export interface TextBuffer {
@@ -30,8 +30,8 @@ export function applyTextEffect(buffer: TextBuffer, effect: TextEffect): TextBuf
     case 'moveCursor': {
       const text = before + selected + after;
       const origin = effect.offset < 0 ? before.length : before.length + selected.length;
-      const cursor = Math.max(0, origin + effect.offset);
-      return { before: text.slice(0, cursor), selected: '', after: text.slice(cursor) };
+      const head = sliceStart(text, Math.max(0, origin + effect.offset));
+      return { before: head, selected: '', after: text.slice(head.length) };
     }
   }
 }
@@ -43,12 +43,4 @@ export function createSnapshot({ before, selected, after }: TextBuffer): TextSna
     hasSelection: selected !== '',
     hasText: before !== '' || selected !== '' || after !== '',
   };
-}
-
-function dropLastGraphemes(text: string, count: number): string {
-  let rest = text;
-  for (let index = 0; index < count && rest !== ''; index++) {
-    rest = rest.slice(0, -getLastGrapheme(rest).length);
-  }
-  return rest;
 }

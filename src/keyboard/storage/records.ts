@@ -1,0 +1,64 @@
+import type { RecordName, StartOptions } from '../protocol/events';
+import type { KeyboardState, StepContext } from '../state';
+import type { LearnedWords } from '../vocabulary/learned-words';
+import { CODECS } from './codecs';
+import { formatLines, parseLines } from './json-lines';
+
+export interface Storage {
+  /** Records that were unreadable or written by a newer version. Their changes stay in memory. */
+  readonly readOnlyRecords: readonly RecordName[];
+  readonly saveLearnedWordsAt: number | null;
+}
+
+// Serializing 2,000 words takes milliseconds, so it happens on a wake instead of a keystroke.
+const SAVE_DELAY_MS = 5000;
+
+export function loadRecords(
+  records: StartOptions['records'],
+): Pick<KeyboardState, RecordName | 'storage'> {
+  const readOnlyRecords: RecordName[] = [];
+
+  function loadRecord<Name extends RecordName>(name: Name): KeyboardState[Name] {
+    const record = records[name];
+    const codec = CODECS[name];
+    if (record.status === 'unreadable') readOnlyRecords.push(name);
+    if (record.status !== 'present') return codec.decode([]);
+    const { schemaVersion, entries } = parseLines(record.value);
+    if (schemaVersion !== null && schemaVersion > codec.schemaVersion) readOnlyRecords.push(name);
+    return codec.decode(entries);
+  }
+
+  return {
+    settings: loadRecord('settings'),
+    learnedWords: loadRecord('learnedWords'),
+    recentEmoji: loadRecord('recentEmoji'),
+    storage: { readOnlyRecords, saveLearnedWordsAt: null },
+  };
+}
+
+export function saveRecord(
+  state: KeyboardState,
+  name: RecordName,
+  context: StepContext,
+): KeyboardState {
+  if (!state.storage.readOnlyRecords.includes(name)) {
+    context.effects.push({ type: 'save', record: name, value: encodeRecord(name, state[name]) });
+  }
+  if (name !== 'learnedWords') return state;
+  return { ...state, storage: { ...state.storage, saveLearnedWordsAt: null } };
+}
+
+/** Replaces the learned words and schedules their save. */
+export function setLearnedWords(
+  state: KeyboardState,
+  learnedWords: LearnedWords,
+  time: number,
+): KeyboardState {
+  const saveLearnedWordsAt = state.storage.saveLearnedWordsAt ?? time + SAVE_DELAY_MS;
+  return { ...state, learnedWords, storage: { ...state.storage, saveLearnedWordsAt } };
+}
+
+function encodeRecord<Name extends RecordName>(name: Name, value: KeyboardState[Name]): string {
+  const codec = CODECS[name];
+  return formatLines(codec.schemaVersion, codec.encode(value));
+}

@@ -1,0 +1,50 @@
+import type { Edit } from '../../contract/edit';
+import type { RevisableWord } from '../../contract/engine';
+import type { KeyboardState } from '../state';
+import { EMPTY_SHADOW_TEXT, type ShadowText } from '../text/shadow-text';
+import { EMPTY_COMPOSITION, type Composition } from './composition';
+import { updateAutomaticShift } from './shift';
+
+/** The text and what the keyboard remembers of typing it. A cursor move forgets the latter. */
+export interface Editor {
+  readonly text: ShadowText;
+  readonly composition: Composition;
+  /** The word as typed, while backspace would still undo its replacement. */
+  readonly undoableWord: string | null;
+  /** Set while the last edit was a space. */
+  readonly lastSpace: LastSpace | null;
+  /** The last finished word, if the next word may revise it. */
+  readonly revisableWord: RevisableWord | null;
+  /** The last finished word, if it was counted toward learning. */
+  readonly countedWord: string | null;
+  /** Reverse the changes in the current chunk, oldest first, should it prove to be an address. */
+  readonly addressRollbacks: readonly Edit[];
+}
+
+export type LastSpace =
+  { readonly source: 'key'; readonly time: number } | { readonly source: 'suggestion' };
+
+export const EMPTY_EDITOR: Editor = {
+  text: EMPTY_SHADOW_TEXT,
+  composition: EMPTY_COMPOSITION,
+  undoableWord: null,
+  lastSpace: null,
+  revisableWord: null,
+  countedWord: null,
+  addressRollbacks: [],
+};
+
+/** Stores an editor whose text has changed, and sets shift for the new text. */
+export function setEditor(state: KeyboardState, editor: Editor): KeyboardState {
+  const shift = updateAutomaticShift(state.shift, state.field, editor.text.before);
+  return { ...state, editor, shift };
+}
+
+export function resetEditor(state: KeyboardState, text: ShadowText): KeyboardState {
+  return setEditor(state, { ...EMPTY_EDITOR, text });
+}
+
+export function invalidateUndo(state: KeyboardState): KeyboardState {
+  if (state.editor.undoableWord === null) return state;
+  return { ...state, editor: { ...state.editor, undoableWord: null } };
+}

@@ -1,0 +1,61 @@
+import type { FinishedWord } from '../../contract/engine';
+import { getCasing } from '../../romanian/casing';
+import { hasDiacritic } from '../../romanian/letters';
+import { clamp } from '../layout/geometry';
+import type { KeyboardState } from '../state';
+import { setLearnedWords } from '../storage/records';
+import { countWord, findWord, isLearnableForm, uncountWord } from '../vocabulary/learned-words';
+import { isInSystemLexicon } from '../vocabulary/system-lexicon';
+import type { CurrentWord } from './current-word';
+import { getTypingPolicy } from './policy';
+import { needsCapital } from './shift';
+
+// The number of restored words after which a user who stopped typing diacritics is noticed.
+const MAX_TYPED_DIACRITIC_SCORE = 3;
+
+/** Updates the learned words and the user's diacritic habit with a word that was just finished. */
+export function learnFromWord(
+  initialState: KeyboardState,
+  word: CurrentWord,
+  result: FinishedWord,
+  time: number,
+): KeyboardState {
+  if (!getTypingPolicy(initialState).learns) return initialState;
+  const state = scoreTypedDiacritics(initialState, word.token.text, result.text);
+  const form = selectFormToCount(state, word, result);
+  if (form === null) return state;
+  const editor = { ...state.editor, countedWord: result.text };
+  return setLearnedWords({ ...state, editor }, countWord(state.learnedWords, form, time), time);
+}
+
+/** Takes back the last count, because the user did not keep the word as a word. */
+export function uncountLastWord(state: KeyboardState, time: number): KeyboardState {
+  const { countedWord } = state.editor;
+  if (countedWord === null) return state;
+  const editor = { ...state.editor, countedWord: null };
+  return setLearnedWords({ ...state, editor }, uncountWord(state.learnedWords, countedWord), time);
+}
+
+function scoreTypedDiacritics(state: KeyboardState, typed: string, shown: string): KeyboardState {
+  if (!hasDiacritic(shown)) return state;
+  const score = state.typedDiacriticScore + (hasDiacritic(typed) ? 1 : -1);
+  return { ...state, typedDiacriticScore: clamp(score, 0, MAX_TYPED_DIACRITIC_SCORE) };
+}
+
+function selectFormToCount(
+  { learnedWords, systemLexicon, field }: KeyboardState,
+  { token, typingContext }: CurrentWord,
+  { text, isLearnable }: FinishedWord,
+): string | null {
+  const knownForm = findWord(learnedWords, text)?.form;
+  const wasKeptAsTyped = isLearnable && text === token.text;
+  if (!wasKeptAsTyped) return knownForm ?? null;
+  if (!isLearnableForm(text) || isInSystemLexicon(systemLexicon, text)) return null;
+
+  // An automatic capital and caps lock say nothing about how the word is spelled.
+  const casing = getCasing(text);
+  if (casing === 'capitalized' && needsCapital(field, typingContext.precedingText)) {
+    return knownForm ?? text.toLowerCase();
+  }
+  return casing === 'upper' ? (knownForm ?? text) : text;
+}

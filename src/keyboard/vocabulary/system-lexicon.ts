@@ -1,0 +1,44 @@
+import { capitalize, getCasing } from '../../romanian/casing';
+import { normalizeLetters } from '../../romanian/letters';
+import { isAddress } from '../../romanian/literals';
+import { foldWord, isWord } from '../../romanian/words';
+import type { LexiconEntry } from '../protocol/events';
+import { createWordIndex, findEntry, type IndexedWord, type WordIndex } from './word-index';
+
+/** The phone's contact names and text replacements. They are kept in memory only. */
+export interface SystemLexicon {
+  readonly contactNames: WordIndex;
+  /** By lower-case shortcut. */
+  readonly expansions: ReadonlyMap<string, string>;
+}
+
+export const EMPTY_SYSTEM_LEXICON: SystemLexicon = { contactNames: [], expansions: new Map() };
+
+export function createSystemLexicon(entries: readonly LexiconEntry[]): SystemLexicon {
+  const names: IndexedWord[] = [];
+  const expansions = new Map<string, string>();
+  for (const entry of entries) {
+    const shortcut = normalizeLetters(entry.userInput).toLowerCase();
+    const text = normalizeLetters(entry.documentText);
+    if (shortcut === text.toLowerCase()) {
+      for (const form of text.split(' ').filter(isWord)) names.push({ form, key: foldWord(form) });
+    } else if (shortcut !== '' && text !== '') {
+      expansions.set(shortcut, text);
+    }
+  }
+  return { contactNames: createWordIndex(names), expansions };
+}
+
+/** A capitalized shortcut capitalizes its expansion, unless that starts with an address. */
+export function findExpansion(lexicon: SystemLexicon, shortcut: string): string | undefined {
+  const expansion = lexicon.expansions.get(shortcut.toLowerCase());
+  if (expansion === undefined || getCasing(shortcut) === 'lower') return expansion;
+  return isAddress(expansion.split(' ', 1)[0]) ? expansion : capitalize(expansion);
+}
+
+export function isInSystemLexicon(lexicon: SystemLexicon, word: string): boolean {
+  return (
+    lexicon.expansions.has(word.toLowerCase()) ||
+    findEntry(lexicon.contactNames, word) !== undefined
+  );
+}

@@ -1,0 +1,4 @@
+export { startEmbeddedKeyboard } from './embedded-keyboard';
+export * from './scene-queries';
+export * from './simulator';
+export * from './typist';
