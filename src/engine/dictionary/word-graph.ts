@@ -1,0 +1,92 @@
+import { MAX_ENTRY_LENGTH } from './entry';
+
+/*
+ * A minimal acyclic automaton over the sorted lexicon entries, which also numbers them.
+ *
+ * A node is the index of its first edge, and its edges are adjacent and sorted by label. An edge
+ * is: target node (22 bits) | has a next sibling (1) | label (8). Its offset is the number of the
+ * node's entries that lie under earlier siblings. Nodes are stored largest first, so the root is
+ * node 0, a target of 0 ends an entry, and all but the first offsets fit in one byte.
+ */
+
+export const ROOT_NODE = 0;
+export const LABEL_MASK = 0xff;
+export const HAS_SIBLING_FLAG = 0x100;
+export const TARGET_SHIFT = 9;
+
+export interface WordGraphArrays {
+  readonly edges: Uint32Array;
+  readonly wideEdgeOffsets: Uint32Array;
+  readonly narrowEdgeOffsets: Uint8Array;
+}
+
+/** A half-open range of entry indices. */
+export interface EntryRange {
+  readonly start: number;
+  readonly end: number;
+}
+
+/** The node that a sequence of labels leads to, with the entries that start with those labels. */
+export interface GraphPosition extends EntryRange {
+  readonly node: number;
+}
+
+export class WordGraph {
+  readonly edges: Uint32Array;
+  readonly root: GraphPosition;
+  private readonly wideOffsets: Uint32Array;
+  private readonly narrowOffsets: Uint8Array;
+  private readonly wideEdgeCount: number;
+
+  constructor(arrays: WordGraphArrays, entryCount: number) {
+    this.edges = arrays.edges;
+    this.wideOffsets = arrays.wideEdgeOffsets;
+    this.narrowOffsets = arrays.narrowEdgeOffsets;
+    this.wideEdgeCount = arrays.wideEdgeOffsets.length;
+    this.root = { node: ROOT_NODE, start: 0, end: entryCount };
+  }
+
+  /** Returns the index of the edge of `node` with `label`, or -1. */
+  findEdge(node: number, label: number): number {
+    const edges = this.edges;
+    for (let edge = node; ; edge++) {
+      const value = edges[edge];
+      if ((value & LABEL_MASK) >= label) return (value & LABEL_MASK) === label ? edge : -1;
+      if ((value & HAS_SIBLING_FLAG) === 0) return -1;
+    }
+  }
+
+  followEdge(position: GraphPosition, edge: number): GraphPosition {
+    const value = this.edges[edge];
+    return {
+      node: value >>> TARGET_SHIFT,
+      start: position.start + this.getOffset(edge),
+      end: value & HAS_SIBLING_FLAG ? position.start + this.getOffset(edge + 1) : position.end,
+    };
+  }
+
+  followLabel(position: GraphPosition, label: number): GraphPosition | undefined {
+    const edge = this.findEdge(position.node, label);
+    return edge < 0 ? undefined : this.followEdge(position, edge);
+  }
+
+  getLabels(entry: number): number[] {
+    const edges = this.edges;
+    const labels: number[] = [];
+    let edge = ROOT_NODE;
+    let remainder = entry;
+    do {
+      while (edges[edge] & HAS_SIBLING_FLAG && this.getOffset(edge + 1) <= remainder) edge++;
+      remainder -= this.getOffset(edge);
+      labels.push(edges[edge] & LABEL_MASK);
+      edge = edges[edge] >>> TARGET_SHIFT;
+    } while (edge !== ROOT_NODE && labels.length < MAX_ENTRY_LENGTH);
+    return labels;
+  }
+
+  private getOffset(edge: number): number {
+    return edge < this.wideEdgeCount
+      ? this.wideOffsets[edge]
+      : this.narrowOffsets[edge - this.wideEdgeCount];
+  }
+}
