@@ -8,11 +8,17 @@ export type OutputEncoder = (output: KeyboardOutput) => string;
 export function createOutputEncoder(): OutputEncoder {
   let previousScene: Partial<Scene> = {};
   return ({ scene, effects, wakeAt }) => {
-    const changedParts = Object.entries(scene).filter(
-      ([name, part]) => part !== previousScene[name as keyof Scene],
-    );
+    const selectChanged = <Name extends keyof Scene>(name: Name): Scene[Name] | undefined =>
+      scene[name] === previousScene[name] ? undefined : scene[name];
+    const changedParts = {
+      surface: selectChanged('surface'),
+      theme: selectChanged('theme'),
+      bar: selectChanged('bar'),
+      keys: selectChanged('keys'),
+      lists: selectChanged('lists'),
+      overlay: selectChanged('overlay'),
+    } satisfies Record<keyof Scene, unknown>;
     previousScene = scene;
-    const output: EmbeddedOutput = { scene: Object.fromEntries(changedParts), effects, wakeAt };
-    return JSON.stringify(output);
+    return JSON.stringify({ scene: changedParts, effects, wakeAt } satisfies EmbeddedOutput);
   };
 }

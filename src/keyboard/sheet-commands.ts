@@ -8,7 +8,7 @@ import type { Command } from './command';
 import { SHEET_PAGES, type SheetPanel } from './panel';
 import type { KeyboardState, StepContext } from './state';
 import { saveRecord } from './storage/records';
-import { NO_LEARNED_WORDS, removeWord } from './vocabulary/learned-words';
+import { NO_LEARNED_WORDS, removeLearnedWord } from './vocabulary/learned-words';
 
 // The list grows by this many words at a time, so that 2,000 rows never cross the bridge at once.
 const WORD_PAGE_SIZE = 100;
@@ -59,7 +59,7 @@ export function forgetWord(
   { argument }: Command,
   context: StepContext,
 ): KeyboardState {
-  const learnedWords = removeWord(state.learnedWords, argument);
+  const learnedWords = removeLearnedWord(state.learnedWords, argument);
   return saveRecord({ ...state, learnedWords }, 'learnedWords', context);
 }
 

@@ -6,6 +6,7 @@ import { closeTonePicker } from '../panel';
 import type { KeyboardState, StepContext } from '../state';
 import { saveRecord } from '../storage/records';
 import { sliceStart } from '../text/graphemes';
+import { invalidateUndo } from '../typing/editor';
 import { finishWord } from '../typing/finish-word';
 import { formatEmoji, getEmojiCatalog, hasSkinTones, parseEmoji } from './catalog';
 import { EMOJI_CATEGORIES } from './categories';
@@ -43,7 +44,8 @@ export function insertEmoji(
   const tonedEmoji = parseEmoji(getEmojiCatalog(initialState.environment.emojiVersion), argument);
   if (tonedEmoji === null) return initialState;
   const state = {
-    ...finishWord(initialState, formatEmoji(tonedEmoji), context),
+    // Backspace after an emoji means the emoji, even if it finished a word that changed.
+    ...invalidateUndo(finishWord(initialState, formatEmoji(tonedEmoji), context)),
     panel: closeTonePicker(initialState.panel),
   };
   if (state.field.kind === 'password') return state;

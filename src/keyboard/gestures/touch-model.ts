@@ -37,14 +37,12 @@ export function resolveLetterKey(
   if (touchedKey === undefined || letterProbabilities.length === 0) return key;
   if (isWithin(touchedKey, point, KEY_CENTER_RADIUS)) return key;
 
-  const getPosteriorCost = (candidate: LetterKey): number => {
+  const candidates = [touchedKey].concat(touchedKey.neighbors);
+  const costs = candidates.map((candidate) => {
     const prior = letterProbabilities[candidate.alphabetIndex] + LETTER_PROBABILITY_FLOOR;
     return getTouchCost(candidate, point) - LETTER_PRIOR_WEIGHT * Math.log(prior);
-  };
-  return touchedKey.neighbors.reduce(
-    (best, neighbor) => (getPosteriorCost(neighbor) < getPosteriorCost(best) ? neighbor : best),
-    touchedKey,
-  ).key;
+  });
+  return candidates[costs.indexOf(Math.min(...costs))].key;
 }
 
 /** Without a `point`, as for a physical key, the touch counts as centred. */

@@ -92,10 +92,11 @@ function slidePress(
   context: StepContext,
 ): KeyboardState {
   const { key, point, originLayer } = gesture;
+  if (key.kind === 'space') return { ...state, gesture: { ...gesture, point: touch } };
+
   // The touch model may have chosen a key that the finger was never on.
   const slide = getDistanceToRect(key.hitFrame, touch) - getDistanceToRect(key.hitFrame, point);
   if (slide <= SLIDE_TOLERANCE) return state;
-  if (key.kind === 'space') return { ...state, gesture: { ...gesture, point: touch } };
 
   const nextKey = findTouchedKey(state, touch, context);
   if (nextKey?.kind === 'character' && key.kind !== 'suggestion') {

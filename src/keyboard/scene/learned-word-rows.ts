@@ -3,7 +3,7 @@ import { createRect } from '../layout/geometry';
 import type { SheetPanel } from '../panel';
 import type { Environment } from '../protocol/events';
 import type { Action, ListItem, Rect } from '../protocol/scene';
-import type { LearnedWords } from '../vocabulary/learned-words';
+import { listLearnedForms, type LearnedWords } from '../vocabulary/learned-words';
 import { LABELS, localize } from './labels';
 import { createRowItem, createTextItem } from './list-items';
 import type { Element, StyleName } from './theme';
@@ -23,7 +23,7 @@ const BUTTONS = {
 
 export function createLearnedWordRows(
   width: number,
-  { learned }: LearnedWords,
+  words: LearnedWords,
   { isConfirmingForget, visibleWordCount }: SheetPanel,
   environment: Environment,
 ): ListItem[] {
@@ -44,7 +44,7 @@ export function createLearnedWordRows(
 
   // The button stays above an empty list, because it also clears the words seen once.
   const forgetRow = createRowItem([createRowButton('forgetLearnedWords', frame, environment)]);
-  if (learned.length === 0) {
+  if (words.learned.length === 0) {
     return [
       forgetRow,
       createMessage('noLearnedWords', MESSAGE_HEIGHT, 'message'),
@@ -53,13 +53,13 @@ export function createLearnedWordRows(
   }
 
   const deleteLabel = localize(LABELS.delete, environment);
-  const hasMoreWords = learned.length > visibleWordCount;
+  const hasMoreWords = words.learned.length > visibleWordCount;
   return [
     forgetRow,
     createMessage('swipeToDelete', HINT_HEIGHT, 'footnote'),
-    ...learned
-      .slice(0, visibleWordCount)
-      .map(({ form }) => createWordRow(form, frame, deleteLabel)),
+    ...listLearnedForms(words, visibleWordCount).map((form) =>
+      createWordRow(form, frame, deleteLabel),
+    ),
     ...(hasMoreWords ? [createRowItem([createRowButton('showMore', frame, environment)])] : []),
   ];
 }

@@ -47,6 +47,7 @@ function createStyles(palette: Palette, metrics: Metrics) {
   const note = { ...plain, color: palette.secondaryText, fontSize: 13 };
   const row = { ...plain, fill: palette.row, cornerRadius: ROW_RADIUS, fontSize: 16 };
   const tinted = { fill: palette.tint, color: WHITE };
+  const white = { fill: WHITE, color: PALETTES.light.text };
   const raised = {
     borderColor: palette.keyEdge,
     shadow: { color: palette.keyShadow, offsetY: 1, radius: 0.5 },
@@ -67,7 +68,7 @@ function createStyles(palette: Palette, metrics: Metrics) {
     pressedFunctionKey: { ...plain, fill: palette.pressedFunctionKey },
     iconKey: { ...icon, ...raised, fill: palette.functionKey },
     pressedIconKey: { ...icon, fill: palette.pressedFunctionKey },
-    activeShiftKey: { ...icon, ...raised, fill: WHITE, color: PALETTES.light.text },
+    activeShiftKey: { ...icon, ...raised, ...white },
     actionKey: { ...plain, ...raised, ...tinted },
     trackpadKey: { ...plain, fill: palette.functionKey },
     keyHint: note,
@@ -110,8 +111,8 @@ function createStyles(palette: Palette, metrics: Metrics) {
     symbolSegment: { ...plain, fontSize: 26 },
     selectedSymbolSegment: { ...plain, fill: palette.highlight, fontSize: 26 },
     switchTrack: { ...plain, fill: palette.separator, cornerRadius: 15 },
-    activeSwitchTrack: { ...plain, fill: palette.tint, cornerRadius: 15 },
-    switchThumb: { ...plain, ...raised, fill: WHITE, cornerRadius: 13 },
+    activeSwitchTrack: { ...plain, ...tinted, cornerRadius: 15 },
+    switchThumb: { ...plain, ...raised, ...white, cornerRadius: 13 },
     destructiveRow: { ...row, color: palette.destructiveText, fontWeight: 'medium' },
     swipeButton: { ...row, fill: palette.destructive, color: WHITE, fontWeight: 'medium' },
   } satisfies Record<string, ElementStyle>;

@@ -2,7 +2,7 @@ import type { RecordName, StartOptions } from '../protocol/events';
 import type { KeyboardState, StepContext } from '../state';
 import type { LearnedWords } from '../vocabulary/learned-words';
 import { CODECS } from './codecs';
-import { formatLines, parseLines } from './json-lines';
+import { formatRecord, parseRecord } from './record-format';
 
 export interface Storage {
   /** Records that were unreadable or written by a newer version. Their changes stay in memory. */
@@ -10,7 +10,7 @@ export interface Storage {
   readonly saveLearnedWordsAt: number | null;
 }
 
-// Serializing 2,000 words takes milliseconds, so it happens on a wake instead of a keystroke.
+// The record is about 100 KB when full, so it crosses the bridge on a wake, not on each word.
 const SAVE_DELAY_MS = 5000;
 
 export function loadRecords(
@@ -23,9 +23,9 @@ export function loadRecords(
     const codec = CODECS[name];
     if (record.status === 'unreadable') readOnlyRecords.push(name);
     if (record.status !== 'present') return codec.decode([]);
-    const { schemaVersion, entries } = parseLines(record.value);
+    const { schemaVersion, lines } = parseRecord(record.value);
     if (schemaVersion !== null && schemaVersion > codec.schemaVersion) readOnlyRecords.push(name);
-    return codec.decode(entries);
+    return codec.decode(lines);
   }
 
   return {
@@ -60,5 +60,5 @@ export function setLearnedWords(
 
 function encodeRecord<Name extends RecordName>(name: Name, value: KeyboardState[Name]): string {
   const codec = CODECS[name];
-  return formatLines(codec.schemaVersion, codec.encode(value));
+  return formatRecord(codec.schemaVersion, codec.encode(value));
 }

@@ -6,6 +6,12 @@ const WINDOW_LENGTH = 64;
 const SIMPLE_TEXT = /^[\n -\u02ff]*$/;
 const REGIONAL_INDICATOR = /^\ud83c[\udde6-\uddff]$/;
 const LOW_SURROGATE = /[\udc00-\udfff]/;
+// With the u flag, a surrogate pair is one code point and does not match.
+const LONE_SURROGATE = /[\ud800-\udfff]/u;
+
+export function hasLoneSurrogate(text: string): boolean {
+  return LONE_SURROGATE.test(text);
+}
 
 export function splitGraphemes(text: string): string[] {
   return SIMPLE_TEXT.test(text) ? text.split('') : Array.from(iterateGraphemes(text));
@@ -13,11 +19,13 @@ export function splitGraphemes(text: string): string[] {
 
 /** Returns the empty string for empty text. */
 export function getFirstGrapheme(text: string): string {
-  return splitGraphemes(text.slice(0, WINDOW_LENGTH))[0] ?? '';
+  if (SIMPLE_TEXT.test(text.slice(0, 2))) return text.slice(0, 1);
+  return splitGraphemes(text.slice(0, WINDOW_LENGTH))[0];
 }
 
 /** Returns the empty string for empty text. */
 export function getLastGrapheme(text: string): string {
+  if (SIMPLE_TEXT.test(text.slice(-2))) return text.slice(-1);
   let start = text.length - sliceEnd(text, WINDOW_LENGTH).length;
   // A flag is a pair of regional indicators, so the window must include the start of their run.
   while (start >= 2 && REGIONAL_INDICATOR.test(text.slice(start - 2, start))) start -= 2;

@@ -78,7 +78,9 @@ export function reconcileSnapshot(
   const pastWindow = text.history.find((past) => time < past.expiresAt && isViewOf(reported, past));
   if (pastWindow !== undefined) return { ...text, verifyAt: pastWindow.expiresAt };
 
-  return isViewOf(text, reported) ? confirmText(text, reported.before) : null;
+  // More text at the start is a paste, unless it only refills a context or the snapshot's window.
+  const isRefill = !isChangeReported || reported.before.length >= MAX_SNAPSHOT_LENGTH - 1;
+  return isRefill && isViewOf(text, reported) ? confirmText(text, reported.before) : null;
 }
 
 function readSnapshot({ before, after, hasSelection }: TextSnapshot): TextWindow {

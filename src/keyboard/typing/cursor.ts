@@ -23,9 +23,11 @@ export function moveCursor(
   { argument }: Command,
   context: StepContext,
 ): KeyboardState {
-  const direction = argument === 'left' || argument === 'up' ? -1 : 1;
-  const isVertical = argument === 'up' || argument === 'down';
-  return (isVertical ? moveByLine : moveByCharacters)(state, direction, context);
+  if (argument === 'left') return moveByCharacters(state, -1, context);
+  if (argument === 'right') return moveByCharacters(state, 1, context);
+  if (argument === 'up') return moveByLine(state, -1, context);
+  if (argument === 'down') return moveByLine(state, 1, context);
+  return state;
 }
 
 export function moveByCharacters(

@@ -5,13 +5,14 @@ import type { Command } from '../command';
 import { getNearbyKeys } from '../gestures/touch-model';
 import { getLayout } from '../layout/layout';
 import { getDefaultLayer, type KeyboardState, type StepContext } from '../state';
+import { hasLoneSurrogate } from '../text/graphemes';
 import { applyEdit, insertText } from '../text/text-edits';
 import { rollBackAddress } from './address-rollback';
 import { appendKeystroke } from './composition';
 import { resetEditor, setEditor } from './editor';
 import { finishWord } from './finish-word';
 import { getTypingPolicy } from './policy';
-import { isSeparator, startsWithClosingPunctuation } from './punctuation';
+import { closesQuotedWord, isSeparator, startsWithClosingPunctuation } from './punctuation';
 import { applyShift, getShiftMode } from './shift';
 
 const DOUBLE_SPACE_MS = 600;
@@ -21,12 +22,12 @@ export function typeCharacter(
   { argument, point }: Command,
   context: StepContext,
 ): KeyboardState {
-  if (argument === '') return state;
+  if (argument === '' || hasLoneSurrogate(argument)) return state;
   const character = applyShift(normalizeLetters(argument), getShiftMode(state.shift));
   const nearbyKeys = getNearbyKeys(getLayout(state), character.toLowerCase(), point);
   const nextState =
     replaceSuggestionSpace(state, character, context) ??
-    (isSeparator(character)
+    (isSeparator(character) || closesQuotedWord(state.editor.text.before, character)
       ? finishWord(state, character, context)
       : extendWord(state, character, nearbyKeys, context));
 

@@ -1,6 +1,7 @@
 import type { FinishedWord } from '../../contract/engine';
 import { getCasing } from '../../romanian/casing';
 import { hasDiacritic } from '../../romanian/letters';
+import { foldWord } from '../../romanian/words';
 import { clamp } from '../layout/geometry';
 import type { KeyboardState } from '../state';
 import { setLearnedWords } from '../storage/records';
@@ -37,7 +38,7 @@ export function uncountLastWord(state: KeyboardState, time: number): KeyboardSta
 }
 
 function scoreTypedDiacritics(state: KeyboardState, typed: string, shown: string): KeyboardState {
-  if (!hasDiacritic(shown)) return state;
+  if (!hasDiacritic(shown) || foldWord(shown) !== foldWord(typed)) return state;
   const score = state.typedDiacriticScore + (hasDiacritic(typed) ? 1 : -1);
   return { ...state, typedDiacriticScore: clamp(score, 0, MAX_TYPED_DIACRITIC_SCORE) };
 }

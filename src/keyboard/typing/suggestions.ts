@@ -1,7 +1,9 @@
 import memoizeOne from 'memoize-one';
 import type { Engine, Suggestions } from '../../contract/engine';
+import { applyCasing } from '../../romanian/casing';
 import type { KeyboardState } from '../state';
 import { getCurrentWord } from './current-word';
+import { getShiftMode, type ShiftMode } from './shift';
 
 /** The bar's slots, in the order of `Suggestions.items`. */
 export const SUGGESTION_SLOTS: readonly string[] = ['middle', 'left', 'right'];
@@ -16,7 +18,23 @@ type SuggestionSelector = typeof computeSuggestions;
 
 /** The selector asks the engine only when its answer may differ: once a keystroke. */
 export function createSuggestionSelector(): SuggestionSelector {
-  return memoizeOne(computeSuggestions, haveSameInputs);
+  const selectUnshifted = memoizeOne(computeSuggestions, haveSameInputs);
+  const selectShifted = memoizeOne(shiftPredictions);
+  return (state, engine) => {
+    const suggestions = selectUnshifted(state, engine);
+    return suggestions && selectShifted(suggestions, getShiftMode(state.shift));
+  };
+}
+
+/** Other suggestions take their case from the typed letters; a prediction has none yet. */
+function shiftPredictions(suggestions: Suggestions, shiftMode: ShiftMode): Suggestions {
+  if (shiftMode === 'off' || suggestions.items[0]?.kind !== 'prediction') return suggestions;
+  const casing = shiftMode === 'locked' ? 'upper' : 'capitalized';
+  const items = suggestions.items.map((item) => ({
+    ...item,
+    text: applyCasing(item.text, casing),
+  }));
+  return { ...suggestions, items };
 }
 
 function computeSuggestions(state: KeyboardState, engine: Engine | null): Suggestions | null {

@@ -1,93 +1,126 @@
 import { MAX_TOKEN_LENGTH } from '../../contract/engine';
-import { normalizeLetters } from '../../romanian/letters';
-import { foldWord, isLetter, isWord } from '../../romanian/words';
 import {
   createWordIndex,
-  findEntry,
-  insertEntry,
-  removeEntry,
-  type IndexedWord,
+  findRow,
+  formatRow,
+  getForm,
+  insertRow,
+  removeRow,
   type WordIndex,
 } from './word-index';
 
-export interface LearnedWord extends IndexedWord {
+export interface LearnedWord {
+  readonly form: string;
+  readonly createdAt: number;
+  readonly lastUsed: number;
   /** How many times the word was typed and kept. */
   readonly count: number;
-  readonly lastUsed: number;
-  readonly createdAt: number;
 }
 
 export interface LearnedWords {
-  readonly learned: WordIndex<LearnedWord>;
+  readonly learned: WordIndex;
   /** Words kept once. They have their own cap, so typos never evict a learned word. */
-  readonly seenOnce: WordIndex<LearnedWord>;
+  readonly seenOnce: WordIndex;
 }
 
-type Tier = keyof LearnedWords;
+const MAX_LEARNED_WORDS = 2000;
+const MAX_WORDS_SEEN_ONCE = 300;
 
-const CAPACITIES: Readonly<Record<Tier, number>> = { learned: 2000, seenOnce: 300 };
+// Precomposed Latin letters, without the cedilla forms that the keyboard must never emit.
+const LETTERS = 'a-zA-ZÀ-ÖØ-öø-ŝŠšŤ-ɏ';
+const FORM = `[${LETTERS}][${LETTERS}'’-]{0,${MAX_TOKEN_LENGTH - 2}}[${LETTERS}]`;
+const LEARNABLE_FORM = new RegExp(`^${FORM}$`);
+const VALID_ROW = new RegExp(`^[^\\t]+\\t${FORM}\\t\\d+\\t\\d+\\t[1-9]\\d*$`);
 
 export const NO_LEARNED_WORDS: LearnedWords = { learned: [], seenOnce: [] };
 
-export function createLearnedWords(words: readonly LearnedWord[]): LearnedWords {
-  const index = createWordIndex(words);
-  const selectTier = (tier: Tier): WordIndex<LearnedWord> =>
-    evictOldest(
-      index.filter((word) => getTier(word) === tier),
-      CAPACITIES[tier],
-    );
-  return { learned: selectTier('learned'), seenOnce: selectTier('seenOnce') };
+/** Skips the rows that are damaged. */
+export function createLearnedWords(rows: readonly string[]): LearnedWords {
+  const learned: string[] = [];
+  const seenOnce: string[] = [];
+  for (const row of rows) {
+    if (VALID_ROW.test(row)) (isSeenOnce(row) ? seenOnce : learned).push(row);
+  }
+  return {
+    learned: evictOldest(createWordIndex(learned), MAX_LEARNED_WORDS),
+    seenOnce: evictOldest(createWordIndex(seenOnce), MAX_WORDS_SEEN_ONCE),
+  };
+}
+
+export function formatWordRow({ form, createdAt, lastUsed, count }: LearnedWord): string {
+  return formatRow(form, [Math.round(createdAt), Math.round(lastUsed), count]);
+}
+
+function parseWordRow(row: string): LearnedWord {
+  const [, form, createdAt, lastUsed, count] = row.split('\t');
+  return { form, createdAt: Number(createdAt), lastUsed: Number(lastUsed), count: Number(count) };
+}
+
+function isSeenOnce(row: string): boolean {
+  return row.endsWith('\t1');
+}
+
+function getLastUsed(row: string): number {
+  const end = row.lastIndexOf('\t');
+  return Number(row.slice(row.lastIndexOf('\t', end - 1) + 1, end));
 }
 
 export function isLearnableForm(form: string): boolean {
-  return (
-    form.length > 1 &&
-    form.length <= MAX_TOKEN_LENGTH &&
-    isWord(form) &&
-    isLetter(form.slice(-1)) &&
-    form === normalizeLetters(form)
-  );
+  return LEARNABLE_FORM.test(form);
 }
 
 export function findWord(words: LearnedWords, form: string): LearnedWord | undefined {
-  return findEntry(words.learned, form) ?? findEntry(words.seenOnce, form);
+  const row = findWordRow(words, form);
+  return row === undefined ? undefined : parseWordRow(row);
+}
+
+/** Returns the first `maxCount` learned words, in alphabetical order. */
+export function listLearnedForms({ learned }: LearnedWords, maxCount: number): string[] {
+  return Array.from(new Set(learned.slice(0, maxCount).map(getForm)));
 }
 
 export function countWord(words: LearnedWords, form: string, time: number): LearnedWords {
   const { count, createdAt } = findWord(words, form) ?? { count: 0, createdAt: time };
-  return putWord(words, { form, key: foldWord(form), count: count + 1, lastUsed: time, createdAt });
+  return putWord(words, { form, createdAt, lastUsed: time, count: count + 1 });
 }
 
 export function uncountWord(words: LearnedWords, form: string): LearnedWords {
   const word = findWord(words, form);
-  if (word === undefined || word.count === 1) return removeWord(words, form);
-  return putWord(words, { ...word, count: word.count - 1 });
+  return word === undefined ? words : putWord(words, { ...word, count: word.count - 1 });
 }
 
-export function removeWord({ learned, seenOnce }: LearnedWords, form: string): LearnedWords {
-  return { learned: removeEntry(learned, form), seenOnce: removeEntry(seenOnce, form) };
+/** Reads every row, so that a word whose stored key is damaged can be deleted too. */
+export function removeLearnedWord(words: LearnedWords, form: string): LearnedWords {
+  const field = `\t${form}\t`;
+  return { ...words, learned: words.learned.filter((row) => !row.includes(field)) };
 }
 
+function findWordRow({ learned, seenOnce }: LearnedWords, form: string): string | undefined {
+  return findRow(learned, form) ?? findRow(seenOnce, form);
+}
+
+/** Replaces the word's row. A count of zero only removes it. */
 function putWord(words: LearnedWords, word: LearnedWord): LearnedWords {
-  const otherWords = removeWord(words, word.form);
-  const tier = getTier(word);
-  const index = insertEntry(evictOldest(otherWords[tier], CAPACITIES[tier] - 1), word);
-  return { ...otherWords, [tier]: index };
+  const previousRow = findWordRow(words, word.form) ?? '';
+  const learned = removeRow(words.learned, previousRow);
+  const seenOnce = removeRow(words.seenOnce, previousRow);
+  if (word.count === 0) return { learned, seenOnce };
+
+  const row = formatWordRow(word);
+  return isSeenOnce(row)
+    ? { learned, seenOnce: insertRow(evictOldest(seenOnce, MAX_WORDS_SEEN_ONCE - 1), row) }
+    : { seenOnce, learned: insertRow(evictOldest(learned, MAX_LEARNED_WORDS - 1), row) };
 }
 
-function getTier({ count }: LearnedWord): Tier {
-  return count >= 2 ? 'learned' : 'seenOnce';
-}
-
-function evictOldest(index: WordIndex<LearnedWord>, capacity: number): WordIndex<LearnedWord> {
+function evictOldest(index: WordIndex, capacity: number): WordIndex {
   if (index.length <= capacity) return index;
   if (index.length > capacity + 1) {
-    const newestFirst = index.slice().sort((first, second) => second.lastUsed - first.lastUsed);
+    const newestFirst = index
+      .slice()
+      .sort((first, second) => getLastUsed(second) - getLastUsed(first));
     return createWordIndex(newestFirst.slice(0, capacity));
   }
   // One eviction happens within a keystroke, which has no time for a sort.
-  const oldestWord = index.reduce((oldest, word) =>
-    word.lastUsed < oldest.lastUsed ? word : oldest,
-  );
-  return removeEntry(index, oldestWord.form);
+  const times = index.map(getLastUsed);
+  return removeRow(index, index[times.indexOf(Math.min(...times))]);
 }

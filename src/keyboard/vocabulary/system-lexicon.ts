@@ -1,9 +1,9 @@
 import { capitalize, getCasing } from '../../romanian/casing';
 import { normalizeLetters } from '../../romanian/letters';
 import { isAddress } from '../../romanian/literals';
-import { foldWord, isWord } from '../../romanian/words';
+import { isWord } from '../../romanian/words';
 import type { LexiconEntry } from '../protocol/events';
-import { createWordIndex, findEntry, type IndexedWord, type WordIndex } from './word-index';
+import { createWordIndex, findRow, formatRow, type WordIndex } from './word-index';
 
 /** The phone's contact names and text replacements. They are kept in memory only. */
 export interface SystemLexicon {
@@ -15,13 +15,13 @@ export interface SystemLexicon {
 export const EMPTY_SYSTEM_LEXICON: SystemLexicon = { contactNames: [], expansions: new Map() };
 
 export function createSystemLexicon(entries: readonly LexiconEntry[]): SystemLexicon {
-  const names: IndexedWord[] = [];
+  const names: string[] = [];
   const expansions = new Map<string, string>();
   for (const entry of entries) {
     const shortcut = normalizeLetters(entry.userInput).toLowerCase();
     const text = normalizeLetters(entry.documentText);
     if (shortcut === text.toLowerCase()) {
-      for (const form of text.split(' ').filter(isWord)) names.push({ form, key: foldWord(form) });
+      for (const form of text.split(' ').filter(isWord)) names.push(formatRow(form));
     } else if (shortcut !== '' && text !== '') {
       expansions.set(shortcut, text);
     }
@@ -38,7 +38,6 @@ export function findExpansion(lexicon: SystemLexicon, shortcut: string): string 
 
 export function isInSystemLexicon(lexicon: SystemLexicon, word: string): boolean {
   return (
-    lexicon.expansions.has(word.toLowerCase()) ||
-    findEntry(lexicon.contactNames, word) !== undefined
+    lexicon.expansions.has(word.toLowerCase()) || findRow(lexicon.contactNames, word) !== undefined
   );
 }

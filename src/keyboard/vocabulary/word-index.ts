@@ -1,53 +1,51 @@
 import { foldWord } from '../../romanian/words';
 
-export interface IndexedWord {
-  readonly form: string;
-  /** `foldWord(form)`. */
-  readonly key: string;
-}
-
-/** Sorted by `key`, so the words that share the longest prefix with a query are next to it. */
-export type WordIndex<Word extends IndexedWord = IndexedWord> = readonly Word[];
+/**
+ * Sorted rows of tab-separated fields: `foldWord(form)`, the form, then any others. The rows that
+ * share the longest prefix with a query are next to it. Rows stay text because parsing 2,000 of
+ * them into objects would take over half of the cold start's budget in an interpreter.
+ */
+export type WordIndex = readonly string[];
 
 // These bound the engine's work, however many words the index holds.
 const MAX_PRECEDING_FORMS = 3;
 const MAX_FOLLOWING_FORMS = 8;
 const SHARED_PREFIX_LENGTH = 2;
 
-export function createWordIndex<Word extends IndexedWord>(words: Iterable<Word>): WordIndex<Word> {
-  const wordsByForm = new Map<string, Word>();
-  for (const word of words) wordsByForm.set(word.form.toLowerCase(), word);
-  return Array.from(wordsByForm.values()).sort(compareKeys);
+export function formatRow(form: string, fields: readonly number[] = []): string {
+  return [foldWord(form), form, ...fields].join('\t');
 }
 
-export function insertEntry<Word extends IndexedWord>(
-  index: WordIndex<Word>,
-  word: Word,
-): WordIndex<Word> {
-  const words = index.slice();
-  words.splice(findLowerBound(index, word.key), 0, word);
-  return words;
+export function getForm(row: string): string {
+  return row.split('\t', 2)[1];
 }
 
-export function removeEntry<Word extends IndexedWord>(
-  index: WordIndex<Word>,
-  form: string,
-): WordIndex<Word> {
-  const word = findEntry(index, form);
-  if (word === undefined) return index;
-  const words = index.slice();
-  words.splice(index.indexOf(word), 1);
-  return words;
+export function createWordIndex(rows: readonly string[]): WordIndex {
+  const isSorted = rows.every((row, position) => position === 0 || rows[position - 1] < row);
+  return isSorted ? rows : Array.from(new Set(rows)).sort();
 }
 
-/** Finds the word spelled like `form`, letter case aside. */
-export function findEntry<Word extends IndexedWord>(
-  index: WordIndex<Word>,
-  form: string,
-): Word | undefined {
-  const key = foldWord(form);
-  for (let position = findLowerBound(index, key); index[position]?.key === key; position++) {
-    if (index[position].form.toLowerCase() === form.toLowerCase()) return index[position];
+export function insertRow(index: WordIndex, row: string): WordIndex {
+  const position = findLowerBound(index, row);
+  return index.slice(0, position).concat(row, index.slice(position));
+}
+
+export function removeRow(index: WordIndex, row: string): WordIndex {
+  const position = findLowerBound(index, row);
+  if (index[position] !== row) return index;
+  return index.slice(0, position).concat(index.slice(position + 1));
+}
+
+/** Finds the row of the word spelled like `form`, letter case aside. */
+export function findRow(index: WordIndex, form: string): string | undefined {
+  if (index.length === 0) return undefined;
+  const prefix = `${foldWord(form)}\t`;
+  for (
+    let position = findLowerBound(index, prefix);
+    index[position]?.startsWith(prefix);
+    position++
+  ) {
+    if (getForm(index[position]).toLowerCase() === form.toLowerCase()) return index[position];
   }
   return undefined;
 }
@@ -60,22 +58,17 @@ export function findSimilarForms(index: WordIndex, text: string): string[] {
   const position = findLowerBound(index, key);
   return index
     .slice(Math.max(0, position - MAX_PRECEDING_FORMS), position + MAX_FOLLOWING_FORMS)
-    .filter((word) => word.key.startsWith(prefix))
-    .map((word) => word.form);
+    .filter((row) => row.startsWith(prefix))
+    .map(getForm);
 }
 
-function findLowerBound(index: WordIndex, key: string): number {
+function findLowerBound(index: WordIndex, text: string): number {
   let low = 0;
   let high = index.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (index[middle].key < key) low = middle + 1;
+    if (index[middle] < text) low = middle + 1;
     else high = middle;
   }
   return low;
-}
-
-function compareKeys(first: IndexedWord, second: IndexedWord): number {
-  if (first.key === second.key) return 0;
-  return first.key < second.key ? -1 : 1;
 }
