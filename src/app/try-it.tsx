@@ -1,0 +1,1 @@
+export { TryItScreen as default } from '../companion/try-it/TryItScreen';

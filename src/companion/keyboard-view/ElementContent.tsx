@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text, type TextStyle } from 'react-native';
+
+import type { ElementStyle, SceneElement } from '../../keyboard';
+import { Icon } from '../ui/Icon';
+
+const FONT_WEIGHTS: Record<ElementStyle['fontWeight'], TextStyle['fontWeight']> = {
+  regular: '400',
+  medium: '500',
+  semibold: '600',
+};
+
+/** An SF Symbol is larger than its point size by about this factor. */
+const ICON_SCALE = 1.2;
+
+interface ElementContentProps extends Pick<SceneElement, 'label' | 'icon'> {
+  readonly style: ElementStyle;
+}
+
+export function ElementContent({ label, icon, style }: ElementContentProps): ReactNode {
+  const { color, fontSize, fontWeight, textAlign, maxLines } = style;
+  if (icon !== undefined) return <Icon name={icon} color={color} size={fontSize * ICON_SCALE} />;
+  if (label === undefined) return null;
+  return (
+    <Text
+      // Frames are fixed, so labels ignore Dynamic Type, as those of the system keyboard do.
+      allowFontScaling={false}
+      adjustsFontSizeToFit
+      numberOfLines={maxLines}
+      style={{ color, fontSize, fontWeight: FONT_WEIGHTS[fontWeight], textAlign }}
+    >
+      {label}
+    </Text>
+  );
+}

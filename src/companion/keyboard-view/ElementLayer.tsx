@@ -1,0 +1,57 @@
+import { memo, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
+import { StyleSheet, View } from 'react-native';
+
+import type { ElementStyle, SceneElement, Theme } from '../../keyboard';
+import { getAccessibilityProps, getBoxStyle, getFrameStyle } from './element-props';
+import { ElementContent } from './ElementContent';
+import type { InputHandler } from './input-handler';
+
+interface ElementLayerProps {
+  readonly elements: readonly SceneElement[];
+  readonly theme: Theme;
+  readonly onInput: InputHandler;
+}
+
+export const ElementLayer = memo(function ElementLayer({
+  elements,
+  theme,
+  onInput,
+}: ElementLayerProps): ReactNode {
+  return elements.map((element) => (
+    <ElementView
+      key={element.id}
+      element={element}
+      style={theme.styles[element.style]}
+      onInput={onInput}
+    />
+  ));
+});
+
+interface ElementViewProps {
+  readonly element: SceneElement;
+  readonly style: ElementStyle;
+  readonly onInput: InputHandler;
+}
+
+/**
+ * An element that touches pass through. Its props are compared by value, because a changed part of
+ * the scene is rebuilt whole, unchanged elements included.
+ */
+export const ElementView = memo(function ElementView({
+  element,
+  style,
+  onInput,
+}: ElementViewProps): ReactNode {
+  return (
+    <View
+      testID={element.id}
+      style={[styles.element, getFrameStyle(element.frame), getBoxStyle(style)]}
+      {...getAccessibilityProps(element, onInput)}
+    >
+      <ElementContent label={element.label} icon={element.icon} style={style} />
+    </View>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({ element: { pointerEvents: 'none' } });

@@ -1,0 +1,88 @@
+import { memo, type ReactNode } from 'react';
+import isEqual from 'react-fast-compare';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Action, ListItem, NamedAction, Rect, SceneElement, Theme } from '../../keyboard';
+import { getAccessibilityProps, getBoxStyle, getFrameStyle } from './element-props';
+import { ElementContent } from './ElementContent';
+import { ElementView } from './ElementLayer';
+import type { InputHandler } from './input-handler';
+
+interface ListItemViewProps {
+  readonly item: ListItem;
+  /** The item's distance from the start of the list. */
+  readonly offset: number;
+  readonly width: number;
+  readonly height: number;
+  readonly theme: Theme;
+  readonly onInput: InputHandler;
+  readonly onLongPress: (action: Action, elementFrame: Rect, itemOffset: number) => void;
+}
+
+export const ListItemView = memo(function ListItemView({
+  item,
+  offset,
+  width,
+  height,
+  theme,
+  onInput,
+  onLongPress,
+}: ListItemViewProps): ReactNode {
+  function renderElement(element: SceneElement): ReactNode {
+    const { id, frame, action, longPressAction } = element;
+    const style = theme.styles[element.style];
+    if (action === undefined) {
+      return <ElementView key={id} element={element} style={style} onInput={onInput} />;
+    }
+    return (
+      <Pressable
+        key={id}
+        testID={id}
+        style={({ pressed }) => [
+          getFrameStyle(frame),
+          getBoxStyle(style),
+          pressed && styles.pressed,
+        ]}
+        onPress={() => onInput({ type: 'action', action })}
+        onLongPress={
+          longPressAction === undefined
+            ? undefined
+            : () => onLongPress(longPressAction, frame, offset)
+        }
+        {...getAccessibilityProps(element, onInput)}
+      >
+        <ElementContent label={element.label} icon={element.icon} style={style} />
+      </Pressable>
+    );
+  }
+
+  function renderSwipeButton({ label, action }: NamedAction): ReactNode {
+    const style = theme.styles.swipeButton;
+    return (
+      <Pressable
+        // VoiceOver reaches the same action through the row's custom actions.
+        aria-hidden
+        testID={`swipe-${item.id}`}
+        style={({ pressed }) => [styles.swipeButton, getBoxStyle(style), pressed && styles.pressed]}
+        onPress={() => onInput({ type: 'action', action })}
+      >
+        <ElementContent label={label} style={style} />
+      </Pressable>
+    );
+  }
+
+  const { swipeAction } = item;
+  const content = <View style={{ width, height }}>{item.elements.map(renderElement)}</View>;
+  if (swipeAction === undefined) return content;
+  return (
+    <Swipeable overshootRight={false} renderRightActions={() => renderSwipeButton(swipeAction)}>
+      {content}
+    </Swipeable>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.5 },
+  swipeButton: { width: 88 },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EMPTY_TEXT_BUFFER } from '../../keyboard';
+import { ReinstallHint } from '../ReinstallHint';
+import { useAppDispatch, useAppSelector } from '../state/store';
+import { bufferChanged, selectFieldKind, selectIsGlobeHintVisible } from '../state/try-it-slice';
+import { TABS } from '../tabs';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/Column';
+import { Header } from '../ui/Header';
+import { TextButton } from '../ui/TextButton';
+import { useWindowClass } from '../ui/use-window-class';
+import { useLanguage } from '../use-language';
+import { DockedKeyboard } from './DockedKeyboard';
+import { FIELDS } from './field-kinds';
+import { FieldKindPicker } from './FieldKindPicker';
+import { STRINGS } from './strings';
+import { TextField } from './TextField';
+import { useKeyboardHost } from './use-keyboard-host';
+
+export function TryItScreen(): ReactNode {
+  const language = useLanguage();
+  const dispatch = useAppDispatch();
+  const host = useKeyboardHost();
+  const fieldKind = useAppSelector(selectFieldKind);
+  const isGlobeHintVisible = useAppSelector(selectIsGlobeHintVisible);
+  const { isShort } = useWindowClass();
+
+  function clearField(): void {
+    dispatch(bufferChanged(EMPTY_TEXT_BUFFER));
+    host.sendInput({ type: 'focus', field: FIELDS[fieldKind].traits });
+  }
+
+  return (
+    <>
+      <Header tab={TABS.tryIt}>
+        {isShort && (
+          <View style={styles.headerPicker}>
+            <FieldKindPicker />
+          </View>
+        )}
+        <TextButton label={STRINGS.clear[language]} color="textOnHeader" onPress={clearField} />
+      </Header>
+      <Column style={[styles.editor, isShort && styles.shortEditor]}>
+        {!isShort && <FieldKindPicker />}
+        {!isShort && <ReinstallHint />}
+        {/* iOS uses a different native view for a secure field, so each kind mounts its own. */}
+        <TextField key={fieldKind} onInput={host.sendInput} />
+        {isGlobeHintVisible && <AppText variant="note">{STRINGS.globeHint[language]}</AppText>}
+      </Column>
+      <DockedKeyboard host={host} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headerPicker: { flex: 1, paddingVertical: 4 },
+  editor: { flex: 1, gap: 12, paddingVertical: 12 },
+  shortEditor: { gap: 4, paddingVertical: 4 },
+});

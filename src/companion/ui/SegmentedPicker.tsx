@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SettingOption } from '../../contract/settings';
+import { useLanguage } from '../use-language';
+import { AppText } from './AppText';
+import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE } from './theme';
+import { Button } from './ui-lib';
+import { useColors } from './use-appearance';
+
+interface SegmentedPickerProps<Value> {
+  readonly label: string;
+  readonly options: readonly SettingOption<Value>[];
+  readonly value: Value;
+  readonly onChange: (value: Value) => void;
+}
+
+/** Made of buttons, because ui-lib's SegmentedControl does not tell VoiceOver what is selected. */
+export function SegmentedPicker<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedPickerProps<Value>): ReactNode {
+  const colors = useColors();
+  const language = useLanguage();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Button
+            key={option.value}
+            link
+            role="radio"
+            aria-label={option.label[language]}
+            aria-checked={isSelected}
+            hitSlop={0}
+            style={styles.segment}
+            onPress={() => !isSelected && onChange(option.value)}
+          >
+            {isSelected && <View style={[styles.highlight, { backgroundColor: colors.tint }]} />}
+            <AppText
+              variant="control"
+              color={isSelected ? 'textOnTint' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={option.symbol !== undefined && styles.symbol}
+            >
+              {option.symbol ?? option.label[language]}
+            </AppText>
+          </Button>
+        );
+      })}
+    </View>
+  );
+}
+
+const HIGHLIGHT_INSET = 3;
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    borderRadius: CORNER_RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
+  highlight: {
+    position: 'absolute',
+    inset: HIGHLIGHT_INSET,
+    borderRadius: CORNER_RADIUS - HIGHLIGHT_INSET,
+  },
+  symbol: { fontSize: 24, lineHeight: 32 },
+});

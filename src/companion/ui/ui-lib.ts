@@ -1,0 +1,4 @@
+// The package root would load every component, including those that need the unlinked uilib-native.
+export { default as Button } from 'react-native-ui-lib/button';
+export { default as ListItem } from 'react-native-ui-lib/listItem';
+export { default as Switch } from 'react-native-ui-lib/switch';
