@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 /** A fault in the user's arguments or files. It is reported without a stack trace. */
 export class InputError extends Error {}
 
@@ -10,4 +12,9 @@ export function runCommand(main: () => Promise<void>): void {
     console.error(isInputError ? error.message : error);
     process.exit(1);
   });
+}
+
+/** npm runs a script in the project's root, and passes the caller's directory as INIT_CWD. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', argument);
 }

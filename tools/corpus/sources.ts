@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { InputError } from '../command';
+import { PROJECT_CORPUS_PATH } from '../paths';
 import { readRows } from './read-rows';
 
 export const SOURCE_GROUPS = ['talk', 'prose'] as const;
@@ -20,8 +21,7 @@ export interface Source {
 
 type SourceDescription = Omit<Source, 'path' | 'byteCount'>;
 
-export const SOURCE_TABLE_NAME = 'sources.tsv';
-const CORPUS_FILE_NAME = /\.tsv(\.gz)?$/i;
+const SOURCE_TABLE_NAME = 'sources.tsv';
 
 const DEFAULT_DESCRIPTION: SourceDescription = {
   group: 'prose',
@@ -32,6 +32,10 @@ const DEFAULT_DESCRIPTION: SourceDescription = {
   credit: '',
 };
 
+export function isCorpusFileName(name: string): boolean {
+  return /\.tsv(\.gz)?$/i.test(name);
+}
+
 /** Lists the corpus files of `directory`, described by its optional sources.tsv. */
 export async function listSources(directory: string): Promise<Source[]> {
   if (!statSync(directory, { throwIfNoEntry: false })?.isDirectory()) {
@@ -39,13 +43,38 @@ export async function listSources(directory: string): Promise<Source[]> {
   }
   const descriptions = await readSourceTable(path.join(directory, SOURCE_TABLE_NAME));
   return readdirSync(directory)
-    .filter((name) => CORPUS_FILE_NAME.test(name) && name !== SOURCE_TABLE_NAME)
+    .filter((name) => isCorpusFileName(name) && name !== SOURCE_TABLE_NAME)
     .sort()
     .map((name) => ({
       path: path.join(directory, name),
       byteCount: statSync(path.join(directory, name)).size,
       ...(descriptions.get(name) ?? DEFAULT_DESCRIPTION),
     }));
+}
+
+export function getProjectSource(): Source {
+  return {
+    ...DEFAULT_DESCRIPTION,
+    path: PROJECT_CORPUS_PATH,
+    byteCount: statSync(PROJECT_CORPUS_PATH).size,
+    group: 'talk',
+    rights: 'open',
+    origin: 'model-written',
+  };
+}
+
+/** Returns the contents of a sources.tsv, by name. */
+export function encodeSourceTable(sources: readonly Source[]): Record<string, string> {
+  const columns = Object.keys(DEFAULT_DESCRIPTION) as (keyof SourceDescription)[];
+  const rows = sources.map((source) => [
+    path.basename(source.path),
+    ...columns.map((column) => source[column]),
+  ]);
+  return {
+    [SOURCE_TABLE_NAME]: [['file', ...columns], ...rows]
+      .map((row) => `${row.join('\t')}\n`)
+      .join(''),
+  };
 }
 
 async function readSourceTable(tablePath: string): Promise<Map<string, SourceDescription>> {

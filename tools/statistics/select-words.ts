@@ -9,8 +9,11 @@ const MAX_WORD_COUNT = 400_000;
 /** Occurrences that admit a word which the spelling dictionary lacks. */
 const MIN_UNLISTED_COUNT = 5;
 /** A short unlisted word is usually a fragment, and would shield a typo from correction. */
-const MIN_SHORT_UNLISTED_COUNT = 60;
+const MIN_SHORT_UNLISTED_COUNT = 25;
 const MAX_SHORT_WORD_LENGTH = 3;
+const MIN_UNLISTED_LENGTH = 3;
+/** An unlisted spelling lacks its marks when another spelling is this many times as frequent. */
+const RIVAL_SPELLING_RATIO = 4;
 /** An unlisted word is a misspelling when a similar word is this many times as frequent. */
 const MISSPELLING_FREQUENCY_RATIO = 30;
 /** The share of capitalized uses that makes a name of a word listed in lower case only. */
@@ -40,16 +43,21 @@ export function selectWords(
   const isAdmitted = (form: string, count: number): boolean => {
     if (listedForms.has(form)) return true;
     const key = getWordKey(form);
-    const rivals = (wordsByKey.get(key) ?? []).filter(([, rivalCount]) => rivalCount > 4 * count);
-    const isLowerCase = form === form.toLowerCase();
-    if (rivals.some(([rival]) => stripDiacritics(rival) === stripDiacritics(form))) return false;
+    const rivals = (wordsByKey.get(key) ?? []).filter(
+      ([, rivalCount]) => rivalCount > RIVAL_SPELLING_RATIO * count,
+    );
+    if (rivals.some(([rival]) => getBareForm(rival) === getBareForm(form))) return false;
     if (isCliticCompound(form, (host) => listedForms.has(host))) return true;
+
+    const isShort = key.length <= MAX_SHORT_WORD_LENGTH;
+    const isName = form !== form.toLowerCase();
     if (
-      count < (key.length > MAX_SHORT_WORD_LENGTH ? MIN_UNLISTED_COUNT : MIN_SHORT_UNLISTED_COUNT)
+      key.length < MIN_UNLISTED_LENGTH ||
+      count < (isShort ? MIN_SHORT_UNLISTED_COUNT : MIN_UNLISTED_COUNT)
     )
       return false;
-    if (!isLowerCase) return true;
-    if (key.length <= 2 || rivals.length > 0) return false;
+    if (isName) return true;
+    if (rivals.length > 0) return false;
     return listSimilarKeys(key).every(
       (other) => getKeyCount(other) < count * MISSPELLING_FREQUENCY_RATIO,
     );
@@ -87,6 +95,10 @@ function selectCaseVariants(
     [nameForm, total * nameShare],
     [lowerCaseForm, total * (1 - nameShare)],
   ];
+}
+
+function getBareForm(form: string): string {
+  return stripDiacritics(form.toLowerCase());
 }
 
 /** Every key at one deletion, transposition, insertion or substitution from `key`. */

@@ -1,5 +1,5 @@
 import { MAX_TOKEN_LENGTH } from '../../contract/engine';
-import { getWordKey } from '../../romanian/word-key';
+import { BARE_LETTERS } from '../../romanian/letters';
 
 /*
  * A lexicon entry is a word form as byte labels: its key, END_LABEL, the marks that turn the key
@@ -27,25 +27,22 @@ export function isEncodableForm(form: string): boolean {
 
 /** Returns the entry's labels as the character codes of a string. */
 export function encodeEntry(form: string): string {
-  const key = getWordKey(form);
   const lowerCaseForm = form.toLowerCase();
-  const marks: number[] = [];
+  const keyLabels: number[] = [];
+  const markLabels: number[] = [];
   // Positions count from the end, so that words with the same inflections share graph nodes.
-  let distanceFromEnd = key.length - 1;
-  const addMark = (kind: number): number =>
-    marks.push(1 + distanceFromEnd * MARK_KIND_COUNT + kind);
-
-  for (let index = 0; index < form.length; index++) {
+  for (let index = form.length - 1; index >= 0; index--) {
     const letter = lowerCaseForm[index];
-    if (letter === '-') {
-      addMark(HYPHEN_BEFORE_MARK);
-      continue;
-    }
-    if (letter > 'z') addMark(letter === 'â' ? CIRCUMFLEX_A_MARK : DIACRITIC_MARK);
-    if (letter !== form[index]) addMark(CAPITAL_MARK);
-    distanceFromEnd--;
+    if (letter === '-') continue;
+    const firstMark = 1 + keyLabels.length * MARK_KIND_COUNT;
+    const isMarked = letter > 'z';
+    if (isMarked)
+      markLabels.push(firstMark + (letter === 'â' ? CIRCUMFLEX_A_MARK : DIACRITIC_MARK));
+    if (letter !== form[index]) markLabels.push(firstMark + CAPITAL_MARK);
+    if (index > 0 && form[index - 1] === '-') markLabels.push(firstMark + HYPHEN_BEFORE_MARK);
+    keyLabels.push((isMarked ? BARE_LETTERS[letter] : letter).charCodeAt(0));
   }
-  return [key, END, String.fromCharCode(...marks), END].join('');
+  return String.fromCharCode(...keyLabels.reverse(), END_LABEL, ...markLabels, END_LABEL);
 }
 
 export function decodeEntry(labels: readonly number[]): string {

@@ -102,6 +102,8 @@ export class NgramTable {
   /** The first row from `start` to `end` whose entry is at least `entry`, or `end`. */
   findLowerBound(start: number, end: number, entry: number): number {
     const rows = this.rows;
+    // The end of an empty range is the commonest search.
+    if (rows[start] >>> LEVEL_BITS >= entry) return start;
     let low = start;
     let high = end;
     while (low < high) {

@@ -70,6 +70,15 @@ export class WordGraph {
     return edge < 0 ? undefined : this.followEdge(position, edge);
   }
 
+  /** The position after each edge of `position`, in the order of the edges. */
+  listChildren(position: GraphPosition): GraphPosition[] {
+    const children: GraphPosition[] = [];
+    let edge = position.node;
+    do children.push(this.followEdge(position, edge));
+    while (this.edges[edge++] & HAS_SIBLING_FLAG);
+    return children;
+  }
+
   getLabels(entry: number): number[] {
     const edges = this.edges;
     const labels: number[] = [];
