@@ -1,0 +1,126 @@
+import type { Suggestion } from '../contract/engine';
+import { hasDiacritic, stripDiacritics } from '../romanian/letters';
+import type { Candidate } from './candidates/candidate';
+import { findPrefixMatches, type PrefixMatch } from './candidates/prefix-search';
+import { findSpaceSlipCandidates } from './candidates/space-slips';
+import { findTypedSpellings } from './candidates/spellings';
+import { findTypoCandidates } from './candidates/typos';
+import { NO_ENTRY, type Word } from './dictionary/lexicon';
+import { getUnknownWordProbability, selectConfidentCorrection } from './ranking/autocorrection';
+import { rankCandidates, rerankCandidates, type RankedCandidate } from './ranking/rank-candidates';
+import { spellCandidate } from './ranking/spell-candidate';
+import { rankSpellings, type ScoredSpelling, type SpellingQuery } from './ranking/spelling-choice';
+import { needsOnlyDiacritics } from './typed-word';
+import { P } from './tuning';
+
+/** Letters that spell a word are reread only where a touch was about as close to another key. */
+const MIN_BORDER_TOUCH_LIKELIHOOD = P('border', 0.03);
+
+const OWN_RATIO = P('own', 20);
+export interface InterpretationRequest extends SpellingQuery {
+  readonly userWords: readonly Word[];
+  readonly restoresDiacritics: boolean;
+  readonly correctsTypos: boolean;
+}
+
+/** What a typed word could mean in its context. Each part is computed when first needed. */
+export class Interpretation {
+  /** The spellings of exactly the typed letters, best first. */
+  readonly spellings: readonly ScoredSpelling[];
+  private matches: readonly PrefixMatch[] | undefined;
+  private corrections: readonly RankedCandidate[] | undefined;
+
+  constructor(readonly request: InterpretationRequest) {
+    const { context, typed, userWords } = request;
+    this.spellings = rankSpellings(
+      findTypedSpellings(context.model.lexicon, typed, userWords),
+      request,
+    );
+  }
+
+  getPrefixMatches(): readonly PrefixMatch[] {
+    return (this.matches ??= findPrefixMatches(this.request.context.model, this.request.typed));
+  }
+
+  /** Typo corrections and space slips, best first. */
+  getCorrections(): readonly RankedCandidate[] {
+    const { context, typed } = this.request;
+    return (this.corrections ??= rankCandidates(
+      context,
+      [
+        ...findTypoCandidates(context, typed, this.getPrefixMatches()),
+        ...findSpaceSlipCandidates(context.model.lexicon, typed),
+      ],
+      typed,
+    ));
+  }
+
+  /** The probability that the letters were typed without error, over all their spellings. */
+  getExactProbability(): number {
+    if (this.spellings.length === 0) return 0;
+    const { context, typed } = this.request;
+    const spellings = this.spellings.map(({ word }) => word);
+    const ranked = rankCandidates(
+      context,
+      [{ kind: 'diacritic', spellings, likelihood: 1, distance: 0 }],
+      typed,
+    );
+    return rerankCandidates(context, ranked, 1)[0].probability;
+  }
+
+  /** What finishing the word replaces it with, or undefined if it stays as typed. */
+  findReplacement(): Suggestion | undefined {
+    const { typed, correctsTypos, restoresDiacritics } = this.request;
+    if (hasDiacritic(typed.text) || typed.text.endsWith('-')) return undefined;
+    const correction =
+      correctsTypos && typed.casing !== 'mixed' ? this.findCorrection() : undefined;
+    if (correction) {
+      const text = spellCandidate(correction, this.request);
+      return { text: restoresDiacritics ? text : stripDiacritics(text), kind: 'typo' };
+    }
+    const text = restoresDiacritics ? this.findRestoredText() : typed.text;
+    return text === typed.text ? undefined : { text, kind: 'diacritic' };
+  }
+
+  private findCorrection(): Candidate | undefined {
+    const { context, typed, userWords } = this.request;
+    const knownSpellings = this.spellings.filter(({ word }) =>
+      word.entry === NO_ENTRY ? userWords.includes(word) : !word.isForeign,
+    );
+    if (knownSpellings.some(({ text }) => text === typed.text)) return undefined;
+
+    const minProbability = OWN_RATIO * this.getExactProbability() + this.getUnknownProbability();
+    const correction = selectConfidentCorrection(
+      context,
+      typed,
+      this.getCorrections(),
+      minProbability,
+    );
+    const lacksOnlyDiacritics = knownSpellings.some(({ word }) =>
+      needsOnlyDiacritics(typed, word.form),
+    );
+    const minLikelihood = lacksOnlyDiacritics ? MIN_BORDER_TOUCH_LIKELIHOOD : 0;
+    return correction && correction.likelihood >= minLikelihood ? correction : undefined;
+  }
+
+  private findRestoredText(): string {
+    const { typed } = this.request;
+    // Mixed case is deliberate, so only a word with the very same capitals may replace it.
+    const best = this.spellings.find(
+      ({ text }) => typed.casing !== 'mixed' || stripDiacritics(text) === typed.text,
+    );
+    if (!best) return typed.text;
+    const addsHyphenOrCapital = stripDiacritics(best.text) !== typed.text;
+    return addsHyphenOrCapital && this.getExactProbability() < this.getUnknownProbability()
+      ? typed.text
+      : best.text;
+  }
+
+  private getUnknownProbability(): number {
+    return getUnknownWordProbability(
+      this.request.context,
+      this.request.typed,
+      this.getPrefixMatches(),
+    );
+  }
+}

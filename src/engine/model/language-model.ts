@@ -1,0 +1,31 @@
+import { Lexicon } from '../dictionary/lexicon';
+import { NgramTable } from '../dictionary/ngram-table';
+import { readPackage } from '../dictionary/package-format';
+import { openNetwork, type Network } from '../network';
+
+/** The parts of a dictionary package, opened in place. */
+export interface LanguageModel {
+  readonly lexicon: Lexicon;
+  readonly ngrams: NgramTable;
+  readonly letterCosts: Uint8Array;
+  readonly network: Network;
+}
+
+export function openLanguageModel(buffer: ArrayBuffer): LanguageModel {
+  const sections = readPackage(buffer);
+  return {
+    lexicon: new Lexicon(sections),
+    ngrams: new NgramTable(sections, sections.unigramIndex),
+    letterCosts: sections.letterCosts,
+    network: tryNetwork(sections.networkWeights), // TUNING
+  };
+}
+// TUNING
+function tryNetwork(bytes: Uint8Array): Network {
+  try {
+    return openNetwork(bytes);
+  } catch {
+    (globalThis as { NONET?: boolean }).NONET = true;
+    return { scoreForms: (q) => q.forms.map(() => 0), createAffinityScorer: () => () => 0 };
+  }
+}

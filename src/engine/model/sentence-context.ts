@@ -1,0 +1,75 @@
+import { MAX_CONTEXT_LENGTH } from '../../contract/engine';
+import { normalizeLetters } from '../../romanian/letters';
+import { SENTENCE_BOUNDARY, tokenize } from '../../romanian/tokenizer';
+import { NO_ENTRY, type Word } from '../dictionary/lexicon';
+import type { AffinityScorer } from '../network';
+import type { LanguageModel } from './language-model';
+import { NgramContext } from './ngram-context';
+import { P } from '../tuning';
+
+/** The network's share in the geometric mean of its probability and the trigrams'. */
+const NETWORK_WEIGHT = P('aff', 0.5);
+
+/** The tokens before a word, and what the language model expects after them. */
+export class SentenceContext {
+  readonly ngrams: NgramContext;
+  readonly isSentenceStart: boolean;
+  readonly followsForeignWord: boolean;
+  private scoreAffinity: AffinityScorer | undefined;
+  private readonly networkFactors = new Map<number, number>();
+
+  constructor(
+    readonly model: LanguageModel,
+    readonly tokens: readonly string[],
+  ) {
+    const { lexicon } = model;
+    const findEntry = (index: number): number =>
+      lexicon.findTokenEntry(
+        tokens[index] ?? SENTENCE_BOUNDARY,
+        tokens[index - 1] === SENTENCE_BOUNDARY,
+      );
+    const lastEntry = findEntry(tokens.length - 1);
+    this.ngrams = new NgramContext(model.ngrams, findEntry(tokens.length - 2), lastEntry);
+    this.isSentenceStart = tokens[tokens.length - 1] === SENTENCE_BOUNDARY;
+    this.followsForeignWord =
+      lastEntry < lexicon.entryCount && lexicon.getWord(lastEntry).isForeign;
+  }
+
+  /** The trigram probability, which is cheap enough for every candidate. */
+  estimateProbability(word: Word): number {
+    return word.entry === NO_ENTRY
+      ? this.ngrams.unigramWeight * word.frequency
+      : this.ngrams.getProbability(word.entry);
+  }
+
+  /** The trigram probability that one of `nextEntries` follows `word`. */
+  estimateProbabilityAfter(word: Word, nextEntries: readonly number[]): number {
+    const entry =
+      word.entry === NO_ENTRY ? this.model.lexicon.findTokenEntry(word.form, false) : word.entry;
+    const ngrams = this.ngrams.appendEntry(entry);
+    return nextEntries.reduce((total, nextEntry) => total + ngrams.getProbability(nextEntry), 0);
+  }
+
+  /** Multiplies a trigram estimate, to add the network's view of agreement and wider context. */
+  getNetworkFactor(word: Word): number {
+    if (word.entry === NO_ENTRY) return 1;
+    const cachedFactor = this.networkFactors.get(word.entry);
+    if (cachedFactor !== undefined) return cachedFactor;
+
+    this.scoreAffinity ??= this.model.network.createAffinityScorer(this.tokens);
+    const networkProbability = word.frequency * Math.exp(this.scoreAffinity(word.form));
+    const ratio = networkProbability / this.estimateProbability(word);
+    const factor = P('lin', 0)
+      ? 1 - NETWORK_WEIGHT + NETWORK_WEIGHT * ratio
+      : ratio ** NETWORK_WEIGHT;
+    this.networkFactors.set(word.entry, factor);
+    return factor;
+  }
+}
+
+export function readSentenceContext(model: LanguageModel, precedingText: string): SentenceContext {
+  return new SentenceContext(
+    model,
+    tokenize(normalizeLetters(precedingText.slice(-MAX_CONTEXT_LENGTH))),
+  );
+}

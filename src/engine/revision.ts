@@ -1,0 +1,36 @@
+import type { RevisableWord } from '../contract/engine';
+import { getCasing } from '../romanian/casing';
+import { hasDiacritic, stripDiacritics } from '../romanian/letters';
+import { getWordKey } from '../romanian/word-key';
+import type { SentenceContext } from './model/sentence-context';
+import { rankSpellings } from './ranking/spelling-choice';
+import { keepsTypedHyphens, readTypedWord } from './typed-word';
+import { P } from './tuning';
+
+/** The lead that another spelling needs over the one on the screen. */
+const REVISION_MARGIN = P('revM', 1);
+
+/** The best spelling of a finished word, now that the tokens after it are known. */
+export function reviseWord(
+  context: SentenceContext,
+  word: RevisableWord,
+  followingTokens: readonly string[],
+  typedFormMargin: number,
+): string {
+  const { shown } = word;
+  const key = getWordKey(shown);
+  // After a typo correction, the corrected letters take the place of the typed ones.
+  const typed = readTypedWord({
+    text: getWordKey(word.typed) === key ? word.typed : stripDiacritics(shown),
+    nearbyKeys: [],
+  });
+  if (!typed || hasDiacritic(word.typed)) return shown;
+
+  const spellings = context.model.lexicon
+    .findSpellings(key)
+    .filter(({ form, isOffensive }) => !isOffensive && keepsTypedHyphens(typed, form));
+  const ranked = rankSpellings(spellings, { context, typed, followingTokens, typedFormMargin });
+  const current = ranked.find(({ text }) => text === shown);
+  const best = ranked.find(({ text }) => getCasing(text) === getCasing(shown));
+  return current && best && best.score - current.score >= REVISION_MARGIN ? best.text : shown;
+}

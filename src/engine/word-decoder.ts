@@ -1,0 +1,98 @@
+import type { Edit } from '../contract/edit';
+import type { Suggestion, Token, TypingContext } from '../contract/engine';
+import { normalizeLetters } from '../romanian/letters';
+import { tokenize } from '../romanian/tokenizer';
+import { createUnlistedWord } from './dictionary/lexicon';
+import { Interpretation } from './interpretation';
+import { memoize } from './memoize';
+import type { LanguageModel } from './model/language-model';
+import { readSentenceContext, type SentenceContext } from './model/sentence-context';
+import { REPLACEMENT_MARGIN } from './ranking/spelling-choice';
+import { reviseWord } from './revision';
+import { readTypedWord } from './typed-word';
+import { P } from './tuning';
+
+/** Replaces REPLACEMENT_MARGIN for people who type their own diacritics, and inside English. */
+const WIDE_REPLACEMENT_MARGIN = P('wide', 14);
+const USER_WORD_FREQUENCY = 2e-4;
+const CONTEXT_CACHE_CAPACITY = 8;
+
+export interface WordDecision {
+  readonly interpretation: Interpretation;
+  /** Undefined when the word stays as typed. */
+  readonly replacement: Suggestion | undefined;
+}
+
+/** Decides a word together with the revision of the word before it. */
+export class WordDecoder {
+  readonly getContext = memoize(CONTEXT_CACHE_CAPACITY, (precedingText: string) =>
+    readSentenceContext(this.model, precedingText),
+  );
+
+  constructor(private readonly model: LanguageModel) {}
+
+  /** Returns undefined for a token that the lexicon cannot spell. */
+  decideWord(
+    typing: TypingContext,
+    token: Token,
+    followingTokens: readonly string[],
+  ): WordDecision | undefined {
+    const typed = readTypedWord({
+      text: normalizeLetters(token.text),
+      nearbyKeys: token.nearbyKeys,
+    });
+    if (!typed) return undefined;
+    const userWords = typing.userWords.map((form) => createUnlistedWord(form, USER_WORD_FREQUENCY));
+    const decideAfter = (precedingText: string): WordDecision => {
+      const context = this.getContext(precedingText);
+      const interpretation = new Interpretation({
+        context,
+        typed,
+        followingTokens,
+        typedFormMargin: getTypedFormMargin(typing, context),
+        userWords,
+        restoresDiacritics: typing.restoresDiacritics && !token.isLocked,
+        correctsTypos: typing.correctsTypos && !token.isLocked,
+      });
+      return { interpretation, replacement: interpretation.findReplacement() };
+    };
+
+    const decision = decideAfter(typing.precedingText);
+    if (decision.interpretation.spellings.length < 2) return decision;
+    // "aceasta problema": once the first word is revised, the second has a new context.
+    const revision = this.findRevision(
+      typing,
+      decision.replacement?.text ?? typed.text,
+      followingTokens,
+    );
+    return revision
+      ? decideAfter(typing.precedingText.slice(0, -revision.remove.length) + revision.insert)
+      : decision;
+  }
+
+  /** The edit of the preceding text that `nextText` calls for, if any. */
+  findRevision(
+    typing: TypingContext,
+    nextText: string,
+    markers: readonly string[],
+  ): Edit | undefined {
+    const word = typing.revisableWord;
+    if (!word || !typing.restoresDiacritics) return undefined;
+    const remove = `${word.shown} `;
+    const context = this.getContext(typing.precedingText.slice(0, -remove.length));
+    const followingTokens = [...tokenize(nextText).slice(1, 2), ...markers];
+    const revisedText = reviseWord(
+      context,
+      word,
+      followingTokens,
+      getTypedFormMargin(typing, context),
+    );
+    return revisedText === word.shown ? undefined : { remove, insert: `${revisedText} ` };
+  }
+}
+
+function getTypedFormMargin(typing: TypingContext, context: SentenceContext): number {
+  return typing.userTypesDiacritics || context.followsForeignWord
+    ? WIDE_REPLACEMENT_MARGIN
+    : REPLACEMENT_MARGIN;
+}
