@@ -1,8 +1,11 @@
 /** Recognizes literals: addresses, handles, tags, file names and anything with a digit. */
 
-const LITERAL_CHARACTER = /^[\d@#/\\_=+&]$/;
+const LITERAL_CHARACTER = /^[\d@#\\_=+&]$/;
+const ADDRESS_CHARACTER = /[@#\\_=]/;
 // A capitalized word after a period is a new sentence that lacks its space: "mâine.Vin".
-const ADDRESS_PART = /[@#/\\_=]|[^.!?…]\.[a-z\d]|[A-ZĂÂÎȘȚ]\.[A-Z]{2}/;
+const DOTTED_NAME = /[^.!?…]\.[a-z\d]|[A-ZĂÂÎȘȚ]\.[A-Z]{2}/;
+// One slash between two words is punctuation: "și/sau", "lei/lună".
+const PATH = /^.?\/|\d\/|\/.*\//;
 const TRAILING_DIGIT = /\d[-'’]?$/;
 const WHITESPACE = ' \n\t\u00a0';
 
@@ -19,7 +22,7 @@ export function getTrailingChunk(text: string): string {
 }
 
 export function isAddress(chunk: string): boolean {
-  return ADDRESS_PART.test(chunk);
+  return ADDRESS_CHARACTER.test(chunk) || DOTTED_NAME.test(chunk) || PATH.test(chunk);
 }
 
 /** Whether `word`, which ends `chunk`, belongs to a literal. */

@@ -38,6 +38,12 @@ describe('Recent', () => {
     expect(getListLabels(openCategory('recent').simulator)).toContain('No recent emoji yet');
   });
 
+  it('gives way to the smileys while it is empty', () => {
+    const { simulator, typist } = startScenario();
+    typist.tapElement('key-emoji');
+    expect(getListLabels(simulator)).toContain('😀');
+  });
+
   it('keeps the newest 30, across a restart', () => {
     const { simulator, typist } = openCategory('food');
     const typedEmoji = getListLabels(simulator, 'emoji-').slice(0, 31);

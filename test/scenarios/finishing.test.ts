@@ -150,12 +150,18 @@ describe('literals', () => {
     expect(typeKeys(keys)).toBe(keys);
   });
 
-  it.each(['stefan.tanase@example.org ', 'Stefan.Tanase.Ionut@example.org ', 'sedinta.pdf '])(
-    'the start of %j is rolled back',
-    (keys) => {
-      expect(typeKeys(keys)).toBe(keys);
-    },
-  );
+  it.each([
+    'stefan.tanase@example.org ',
+    'Stefan.Tanase.Ionut@example.org ',
+    'sedinta.pdf ',
+    'sedinte/maine/tara ',
+  ])('the start of %j is rolled back', (keys) => {
+    expect(typeKeys(keys)).toBe(keys);
+  });
+
+  it('one slash between two words is no address', () => {
+    expect(typeKeys('si/sau azi/maine ')).toBe('și/sau azi/mâine ');
+  });
 
   it('a sentence that lacks its space is no address', () => {
     expect(typeKeys('maine.Stiu ')).toBe('mâine.Știu ');

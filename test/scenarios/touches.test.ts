@@ -33,7 +33,7 @@ describe('taps', () => {
   it('show a preview of the letter', () => {
     const { simulator, typist } = startScenario();
     simulator.sendEvent({ type: 'touchDown', id: 1, ...typist.locateElement('key-g') });
-    expect(getElement(simulator.scene, 'popup').label).toBe('g');
+    expect(getElement(simulator.scene, 'preview').label).toBe('g');
   });
 
   it('type the key that the finger slid to', () => {

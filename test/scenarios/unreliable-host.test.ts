@@ -36,6 +36,12 @@ it('corrects and undoes while the context lags behind its own edits', () => {
   expect(typeKeys('cred ca si \b', { readSnapshot: createLaggingReader() })).toBe('cred că si');
 });
 
+it('deletes nothing in a full field that drops its input', () => {
+  const readSnapshot = () => createSnapshot({ ...EMPTY_TEXT_BUFFER, before: 'plin ' });
+  const { effects } = typeScenario('si ', { readSnapshot });
+  expect(effects.map(({ type }) => type)).not.toContain('deleteBackward');
+});
+
 it('forwards backspace when the context is nil', () => {
   expect(typeKeys('\b\b', { before: 'abc', readSnapshot: readNothing })).toBe('a');
 });

@@ -16,7 +16,8 @@ import { SKIN_TONES } from './skin-tones';
 const MAX_QUERY_LENGTH = 24;
 
 export function showEmoji(state: KeyboardState, { argument }: Command): KeyboardState {
-  const category = EMOJI_CATEGORIES.find((candidate) => candidate === argument) ?? 'recent';
+  const defaultCategory = state.recentEmoji.length > 0 ? 'recent' : 'smileys';
+  const category = EMOJI_CATEGORIES.find((candidate) => candidate === argument) ?? defaultCategory;
   return {
     ...state,
     panel: { type: 'emoji', category, recentEmoji: state.recentEmoji, tonePicker: null },

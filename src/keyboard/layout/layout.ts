@@ -1,6 +1,6 @@
 import { createCache } from '../cache';
 import { EMOJI_CATEGORIES } from '../emoji/categories';
-import { SHEET_PAGES } from '../panel';
+import { SHEET_PAGES, type SheetPage } from '../panel';
 import type { Environment } from '../protocol/events';
 import type { Rect, Surface } from '../protocol/scene';
 import type { KeyboardState } from '../state';
@@ -24,10 +24,12 @@ interface LayoutParts extends Omit<Layout, 'surface'> {
 }
 
 const BAR_GAPS = { gapX: 6, gapY: 8 };
+// In proportion to the lengths of their labels.
+const TAB_SHARES: Readonly<Record<SheetPage, number>> = { settings: 0.37, learnedWords: 0.63 };
 // In points.
 const BAR_BUTTON_WIDTH = 44;
 const DONE_BUTTON_WIDTH = 72;
-const MAX_TAB_WIDTH = 160;
+const MAX_TABS_WIDTH = 320;
 const MAX_SHEET_WIDTH = 640;
 const WIDE_QUERY_WIDTH = 280;
 
@@ -109,8 +111,8 @@ function layOutSheet(metrics: Metrics, { needsGlobeKey }: RowOptions): LayoutPar
   const x = (metrics.width - width) / 2;
   const globeKeys = defineGlobeKeys(needsGlobeKey, BAR_BUTTON_WIDTH);
   const freeWidth = width - sumWidths(globeKeys) - DONE_BUTTON_WIDTH;
-  const tabWidth = Math.min(MAX_TAB_WIDTH, freeWidth / SHEET_PAGES.length);
-  const tabs = SHEET_PAGES.map((page) => defineKey('tab', tabWidth, page));
+  const tabsWidth = Math.min(MAX_TABS_WIDTH, freeWidth);
+  const tabs = SHEET_PAGES.map((page) => defineKey('tab', TAB_SHARES[page] * tabsWidth, page));
   const doneKey = {
     ...defineKey('done', DONE_BUTTON_WIDTH),
     marginLeft: freeWidth - sumWidths(tabs),
@@ -130,7 +132,7 @@ function layOutKeyRows(metrics: Metrics, options: RowOptions, surfaceHeight: num
   const keys = defineRows(metrics, options).flatMap((row, rowIndex) =>
     layOutRow(row, { x: 0, y: top + rowIndex * rowHeight, width, height: rowHeight }, metrics),
   );
-  // Shift, 123 and some punctuation appear twice in a layer.
+  // A tablet has some keys twice, such as shift and 123.
   return keys.map((key, index) =>
     keys.findIndex(({ id }) => id === key.id) === index ? key : { ...key, id: `${key.id}-2` },
   );

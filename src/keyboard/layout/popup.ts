@@ -12,7 +12,7 @@ export interface Popup {
 
 const PADDING = 4;
 const MIN_OPTION_WIDTH = 44;
-const MAX_OPTION_WIDTH = 60;
+const MAX_OPTION_WIDTH = 92;
 const MAX_HEIGHT = 54;
 const ANCHOR_GAP = 3;
 const EDGE_MARGIN = 2;

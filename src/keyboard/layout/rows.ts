@@ -64,6 +64,10 @@ function definePhoneRows(
 ): Row[] {
   const [top, middle, bottom] = PHONE_CHARACTERS[layer];
   const middleMargin = (top.length - middle.length) / 2;
+  const iconWidth = needsGlobeKey ? 0.9 : 1;
+  // The other layers have these characters in the rows above.
+  const definePunctuation = (characters: string): Row =>
+    layer === 'letters' ? defineCharacters(characters, isNarrow ? 0.85 : 0.7) : [];
   return [
     defineCharacters(top),
     addMargins(defineCharacters(middle), middleMargin, middleMargin),
@@ -75,14 +79,11 @@ function definePhoneRows(
     surroundSpaceBar(
       [
         defineLayerKey(layer, 1.3),
-        ...defineGlobeKeys(needsGlobeKey, 1),
-        defineKey('emoji', 1),
-        ...defineCharacters(FIELD_CHARACTERS[fieldKind] ?? ',', isNarrow ? 0.9 : 0.7),
+        ...defineGlobeKeys(needsGlobeKey, iconWidth),
+        defineKey('emoji', iconWidth),
+        ...definePunctuation(FIELD_CHARACTERS[fieldKind] ?? ','),
       ],
-      [
-        ...(isNarrow ? defineCharacters('.', 0.9) : defineCharacters('.-', 0.7)),
-        defineKey('return', isNarrow ? 1.8 : 1.3),
-      ],
+      [...definePunctuation(isNarrow ? '.' : '.-'), defineKey('return', isNarrow ? 1.6 : 1.3)],
       top.length,
     ),
   ];

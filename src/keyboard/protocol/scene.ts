@@ -91,7 +91,7 @@ export type Color = string;
 
 export interface Theme {
   readonly appearance: Appearance;
-  /** Painted over the host's blurred background, across the whole surface. */
+  /** Tints the host's blur. Over the system's own keyboard backdrop, painted only if opaque. */
   readonly backdrop: { readonly fill: Color; readonly cornerRadius: number };
   readonly styles: Readonly<Record<string, ElementStyle>>;
 }

@@ -18,7 +18,7 @@ const PRESSED_STYLES: Readonly<Partial<Record<StyleName, StyleName>>> = {
 
 // In points.
 const PREVIEW_OVERHANG = 11;
-const STEM_OVERLAP = 6;
+const STEM_OVERLAP = 11;
 
 export function createGestureElements(
   gesture: Gesture,
@@ -46,7 +46,8 @@ export function createGestureElements(
   if (key.kind !== 'character' || metrics.isTablet) return [createPressedKey(key, display)];
   const { x, width } = key.frame;
   const frame = placeAbove(key.frame, x - PREVIEW_OVERHANG, width + 2 * PREVIEW_OVERHANG, metrics);
-  return createCallout(key, frame, applyShift(key.value, display.shiftMode));
+  const label = applyShift(key.value, display.shiftMode);
+  return createCallout(key, frame).concat({ id: 'preview', frame, style: 'preview', label });
 }
 
 export function createHighlight({ frame }: Key): Element {
@@ -65,11 +66,11 @@ function createPressedKey(key: Key, display: KeyDisplay): Element {
 }
 
 /** A bubble joined to its key by a stem, which covers the key. */
-function createCallout(key: Key, frame: Rect, label?: string): Element[] {
+function createCallout(key: Key, frame: Rect): Element[] {
   const { x, y, width, height } = key.frame;
   const stemY = frame.y + frame.height - STEM_OVERLAP;
   return [
-    { id: 'popup', frame, style: 'popup', label },
+    { id: 'popup', frame, style: 'popup' },
     {
       id: 'popup-stem',
       frame: createRect(x, stemY, width, y + height - stemY),

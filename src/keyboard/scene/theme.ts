@@ -56,7 +56,8 @@ function createStyles(palette: Palette, metrics: Metrics) {
     ...plain,
     fill: palette.popup,
     cornerRadius: cornerRadius + 4,
-    shadow: { color: palette.popupShadow, offsetY: 1, radius: 4 },
+    borderColor: palette.separator,
+    shadow: { color: palette.popupShadow, offsetY: 2, radius: 6 },
   };
 
   return {
@@ -73,7 +74,8 @@ function createStyles(palette: Palette, metrics: Metrics) {
     trackpadKey: { ...plain, fill: palette.functionKey },
     keyHint: note,
 
-    popup: { ...popup, fontSize: letterFontSize + 10 },
+    popup,
+    preview: { ...plain, fontSize: letterFontSize + 8 },
     popupStem: { ...plain, fill: palette.popup },
     option: { ...plain, fontSize: letterFontSize },
     selectedOption: { ...plain, ...tinted, fontSize: letterFontSize },

@@ -14,6 +14,8 @@ export interface ShadowText extends TextWindow {
   readonly isSuspect: boolean;
   /** The text before each unconfirmed edit, oldest first. A lagging host may still report it. */
   readonly history: readonly PastWindow[];
+  /** Set while the host is more than one keystroke behind. It may be dropping the input. */
+  readonly isStalled: boolean;
   /** When to wake for a fresh snapshot. */
   readonly verifyAt: number | null;
 }
@@ -33,6 +35,7 @@ export const EMPTY_SHADOW_TEXT: ShadowText = {
   hasSelection: false,
   isSuspect: false,
   history: [],
+  isStalled: false,
   verifyAt: null,
 };
 
@@ -59,6 +62,7 @@ export function recordEdit(
     hasSelection: false,
     isSuspect: text.isSuspect || text.hasSelection,
     history: text.history.slice(1 - MAX_HISTORY_LENGTH).concat(pastWindow),
+    isStalled: text.isStalled,
     verifyAt: needsMoreContext ? (text.verifyAt ?? time + VERIFY_DELAY_MS) : null,
   };
 }
@@ -75,8 +79,13 @@ export function reconcileSnapshot(
     return confirmText(text, isChangeReported ? reported.before : text.before);
   }
 
-  const pastWindow = text.history.find((past) => time < past.expiresAt && isViewOf(reported, past));
-  if (pastWindow !== undefined) return { ...text, verifyAt: pastWindow.expiresAt };
+  const pastWindow = text.history
+    .filter((past) => time < past.expiresAt && isViewOf(reported, past))
+    .pop();
+  if (pastWindow !== undefined) {
+    const isStalled = pastWindow.expiresAt < text.history[text.history.length - 1].expiresAt;
+    return { ...text, isStalled, verifyAt: pastWindow.expiresAt };
+  }
 
   // More text at the start is a paste, unless it only refills a context or the snapshot's window.
   const isRefill = !isChangeReported || reported.before.length >= MAX_SNAPSHOT_LENGTH - 1;
@@ -102,5 +111,5 @@ function isViewOf(view: TextWindow, text: TextWindow): boolean {
 
 function confirmText(text: ShadowText, before: string): ShadowText {
   const isUnchanged = before === text.before && text.history.length === 0;
-  return isUnchanged ? text : { ...text, before, history: [] };
+  return isUnchanged ? text : { ...text, before, history: [], isStalled: false };
 }

@@ -19,7 +19,7 @@ export function deleteBackward(text: ShadowText, count: number, context: StepCon
 
 /** Rewrites only the tail that differs. Returns null unless the text ends with `edit.remove`. */
 export function applyEdit(text: ShadowText, edit: Edit, context: StepContext): ShadowText | null {
-  if (text.hasSelection || !text.before.endsWith(edit.remove)) return null;
+  if (text.hasSelection || text.isStalled || !text.before.endsWith(edit.remove)) return null;
 
   const removed = splitGraphemes(edit.remove);
   const inserted = splitGraphemes(edit.insert);

@@ -22,7 +22,7 @@ export function acceptSuggestion(
   const isSpaceNext = text.after.startsWith(' ');
   const separator = isSpaceNext || startsWithClosingPunctuation(text.after) ? '' : ' ';
   const nextState = replaceWord(
-    { ...state, editor: { ...state.editor, text } },
+    { ...state, layer: 'letters', editor: { ...state.editor, text } },
     word,
     { separator, chosenText: suggestion.text },
     context,

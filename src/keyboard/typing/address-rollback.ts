@@ -8,7 +8,7 @@ import { applyEdit } from '../text/text-edits';
 import type { Editor } from './editor';
 import { uncountLastWord } from './learning';
 
-const ADDRESS_SEPARATORS = ['.', ':'];
+const ADDRESS_SEPARATORS = ['.', ':', '/'];
 const MAX_ROLLBACK_COUNT = 4;
 
 /** Returns the editor's rollbacks after `separator` finished a word. */

@@ -52,10 +52,12 @@ function insertSeparator(
   separator: string,
   context: StepContext,
 ): KeyboardState {
-  const { text, countedWord } = state.editor;
+  const { text, countedWord, addressRollbacks } = state.editor;
   return setEditor(state, {
     ...EMPTY_EDITOR,
     text: { ...insertText(text, separator, context), isSuspect: false },
     countedWord,
+    // The scheme of "https://" may still have to be rolled back.
+    addressRollbacks: separator === '/' ? addressRollbacks : [],
   });
 }
