@@ -15,3 +15,8 @@ textarea {
 [data-testid='keyboard-list'] {
   scrollbar-width: none;
 }
+
+/* On Linux, a text font can come first and draw some emoji in monochrome. */
+[data-testid^='emoji-'] > div {
+  font-family: 'Apple Color Emoji', 'Segoe UI Emoji', 'Noto Color Emoji', sans-serif;
+}

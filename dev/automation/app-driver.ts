@@ -9,6 +9,10 @@ const KEY_NAMES: Readonly<Record<string, string>> = {
   '\n': 'return',
 };
 
+export function getKeyId(character: string): string {
+  return `key-${KEY_NAMES[character] ?? character}`;
+}
+
 /** Operates the preview by touch, for the browser tests, the benchmark and the screenshots. */
 export class AppDriver {
   readonly touchscreen: Touchscreen;
@@ -65,7 +69,7 @@ export class AppDriver {
 
   /** Taps one key of the current layer for each character. `\b` is backspace. */
   async typeText(text: string): Promise<void> {
-    for (const character of text) await this.tapKey(KEY_NAMES[character] ?? character);
+    for (const character of text) await this.tapElement(this.getElement(getKeyId(character)));
   }
 
   /** Presses `element` until `expected` appears, and leaves the finger down. */

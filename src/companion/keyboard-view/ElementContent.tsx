@@ -26,6 +26,7 @@ export function ElementContent({ label, icon, style }: ElementContentProps): Rea
       // Frames are fixed, so labels ignore Dynamic Type, as those of the system keyboard do.
       allowFontScaling={false}
       adjustsFontSizeToFit
+      minimumFontScale={0.7}
       numberOfLines={maxLines}
       style={{ color, fontSize, fontWeight: FONT_WEIGHTS[fontWeight], textAlign }}
     >

@@ -34,19 +34,17 @@ interface ElementViewProps {
   readonly onInput: InputHandler;
 }
 
-/**
- * An element that touches pass through. Its props are compared by value, because a changed part of
- * the scene is rebuilt whole, unchanged elements included.
- */
+/** Its props are compared by value, because a changed part of the scene is rebuilt whole. */
 export const ElementView = memo(function ElementView({
   element,
   style,
   onInput,
 }: ElementViewProps): ReactNode {
+  const isDecoration = element.accessibility === undefined;
   return (
     <View
       testID={element.id}
-      style={[styles.element, getFrameStyle(element.frame), getBoxStyle(style)]}
+      style={[getFrameStyle(element.frame), getBoxStyle(style), isDecoration && styles.decoration]}
       {...getAccessibilityProps(element, onInput)}
     >
       <ElementContent label={element.label} icon={element.icon} style={style} />
@@ -54,4 +52,5 @@ export const ElementView = memo(function ElementView({
   );
 }, isEqual);
 
-const styles = StyleSheet.create({ element: { pointerEvents: 'none' } });
+// In a list, decoration lies on top of the pressable row that it belongs to.
+const styles = StyleSheet.create({ decoration: { pointerEvents: 'none' } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Scene } from '../../keyboard';
 import { Backdrop } from './Backdrop';
@@ -19,13 +19,20 @@ export function KeyboardView({ scene, onInput }: KeyboardViewProps): ReactNode {
   return (
     <View testID="keyboard" style={{ width: surface.width, height: surface.height }}>
       <Backdrop theme={theme} />
-      <TouchSurface onInput={onInput} />
-      <ElementLayer elements={scene.bar} theme={theme} onInput={onInput} />
-      <ElementLayer elements={scene.keys} theme={theme} onInput={onInput} />
+      <TouchSurface onInput={onInput}>
+        <ElementLayer elements={scene.bar} theme={theme} onInput={onInput} />
+        <ElementLayer elements={scene.keys} theme={theme} onInput={onInput} />
+      </TouchSurface>
       {scene.lists.map((list) => (
         <SceneListView key={list.id} list={list} theme={theme} onInput={onInput} />
       ))}
-      <ElementLayer elements={scene.overlay} theme={theme} onInput={onInput} />
+      <View style={styles.overlay}>
+        <ElementLayer elements={scene.overlay} theme={theme} onInput={onInput} />
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Gesture,
@@ -11,22 +11,25 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { TouchInput } from '../../keyboard';
 import type { InputHandler } from './input-handler';
 
-/**
- * Reports every finger in scene coordinates. It is one childless view under the keys, because a key
- * can unmount in the middle of a touch, and the keyboard does its own hit testing.
- */
-export const TouchSurface = memo(function TouchSurface({
-  onInput,
-}: {
+interface TouchSurfaceProps {
   readonly onInput: InputHandler;
-}): ReactNode {
+  readonly children: ReactNode;
+}
+
+/**
+ * Reports every finger in scene coordinates. Its children are never touch targets: the keyboard
+ * does its own hit testing, and a key can unmount in the middle of a touch.
+ */
+export function TouchSurface({ onInput, children }: TouchSurfaceProps): ReactNode {
   const gesture = useMemo(() => createGesture(onInput), [onInput]);
   return (
     <GestureDetector gesture={gesture}>
-      <View testID="touch-surface" style={StyleSheet.absoluteFill} />
+      <View testID="touch-surface" style={styles.surface}>
+        {children}
+      </View>
     </GestureDetector>
   );
-});
+}
 
 function createGesture(onInput: InputHandler): ManualGesture {
   const reportTouches = (type: TouchInput['type'], event: GestureTouchEvent): void => {
@@ -42,3 +45,7 @@ function createGesture(onInput: InputHandler): ManualGesture {
       if (event.numberOfTouches === 0) stateManager.end();
     });
 }
+
+const styles = StyleSheet.create({
+  surface: { position: 'absolute', inset: 0, pointerEvents: 'box-only' },
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Language, LocalizedText } from '../../contract/language';
 import type { DictionaryManifest } from '../../contract/manifest';
@@ -25,7 +26,7 @@ export function DictionaryDetails(): ReactNode {
           key={label.en}
           title={label[language]}
           trailing={
-            <AppText color="secondaryText" style={{ maxWidth: '60%' }}>
+            <AppText color="secondaryText" style={styles.value}>
               {value}
             </AppText>
           }
@@ -47,3 +48,5 @@ function listDetails(manifest: DictionaryManifest | null, language: Language): D
     { label: STRINGS.builtAt, value: buildDate },
   ];
 }
+
+const styles = StyleSheet.create({ value: { maxWidth: '60%' } });

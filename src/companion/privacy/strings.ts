@@ -44,8 +44,8 @@ export const PRIVACY_STATEMENTS: readonly PrivacyStatement[] = [
 
 export const STRINGS = {
   subtitle: {
-    en: 'Nothing you type leaves this device.',
-    ro: 'Ce scrii rămâne pe dispozitivul tău.',
+    en: 'What you type stays with you.',
+    ro: 'Ce scrii rămâne la tine.',
   },
   dictionaryTitle: { en: 'Dictionary', ro: 'Dicționar' },
   version: { en: 'Version', ro: 'Versiune' },

@@ -17,7 +17,7 @@ export function ToggleRow({ setting }: { readonly setting: ToggleSetting }): Rea
   const isOn = useAppSelector((state) => selectSettings(state)[setting.key]);
   return (
     <ListItem
-      role="switch"
+      accessibilityRole="switch"
       aria-label={setting.label[language]}
       aria-checked={isOn}
       accessibilityHint={setting.description[language]}

@@ -35,6 +35,13 @@ export function TextField({ onInput }: { readonly onInput: InputHandler }): Reac
     onInput({ type: 'textChanged' });
   }
 
+  function handleKeyPress(keyName: string): void {
+    pressedKeyName.current = keyName;
+    // At the start of the field backspace changes no text, but emoji search still needs it.
+    const isAtStart = getSelection(selectBuffer(store.getState())).end === 0;
+    if (keyName === 'Backspace' && isAtStart) onInput({ type: 'hardwareKey', key: '\b' });
+  }
+
   // A physical key cannot be intercepted before it edits the field. Its edit is discarded, since
   // the field is controlled, and the key is sent to the keyboard instead.
   function handleTextChange(newText: string): void {
@@ -74,9 +81,7 @@ export function TextField({ onInput }: { readonly onInput: InputHandler }): Reac
       autoCorrect={false}
       spellCheck={false}
       smartInsertDelete={false}
-      onKeyPress={({ nativeEvent }) => {
-        pressedKeyName.current = nativeEvent.key;
-      }}
+      onKeyPress={({ nativeEvent }) => handleKeyPress(nativeEvent.key)}
       onChangeText={handleTextChange}
       onSelectionChange={handleSelectionChange}
       style={[
@@ -97,5 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  multiline: { flex: 1 },
+  // The explicit height keeps long text scrolling inside the field, instead of enlarging it.
+  multiline: { height: MIN_TOUCH_SIZE, flexGrow: 1 },
 });

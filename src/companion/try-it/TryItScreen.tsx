@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { EMPTY_TEXT_BUFFER } from '../../keyboard';
 import { ReinstallHint } from '../ReinstallHint';
+import { StorageNotice } from '../settings/StorageNotice';
+import { selectHasSaveFailed } from '../state/settings-slice';
 import { useAppDispatch, useAppSelector } from '../state/store';
 import { bufferChanged, selectFieldKind, selectIsGlobeHintVisible } from '../state/try-it-slice';
 import { TABS } from '../tabs';
@@ -25,6 +27,7 @@ export function TryItScreen(): ReactNode {
   const host = useKeyboardHost();
   const fieldKind = useAppSelector(selectFieldKind);
   const isGlobeHintVisible = useAppSelector(selectIsGlobeHintVisible);
+  const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   const { isShort } = useWindowClass();
 
   function clearField(): void {
@@ -37,25 +40,33 @@ export function TryItScreen(): ReactNode {
       <Header tab={TABS.tryIt}>
         {isShort && (
           <View style={styles.headerPicker}>
-            <FieldKindPicker />
+            <FieldKindPicker surface="header" />
           </View>
         )}
         <TextButton label={STRINGS.clear[language]} color="textOnHeader" onPress={clearField} />
       </Header>
-      <Column style={[styles.editor, isShort && styles.shortEditor]}>
-        {!isShort && <FieldKindPicker />}
-        {!isShort && <ReinstallHint />}
-        {/* iOS uses a different native view for a secure field, so each kind mounts its own. */}
-        <TextField key={fieldKind} onInput={host.sendInput} />
-        {isGlobeHintVisible && <AppText variant="note">{STRINGS.globeHint[language]}</AppText>}
-      </Column>
+      {hasSaveFailed && <StorageNotice />}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <Column style={[styles.editor, isShort && styles.shortEditor]}>
+          {!isShort && <FieldKindPicker surface="panel" />}
+          {/* iOS uses a different native view for a secure field, so each kind mounts its own. */}
+          <TextField key={fieldKind} onInput={host.sendInput} />
+          {isGlobeHintVisible && <AppText variant="note">{STRINGS.globeHint[language]}</AppText>}
+          <ReinstallHint />
+        </Column>
+      </ScrollView>
       <DockedKeyboard host={host} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  headerPicker: { flex: 1, paddingVertical: 4 },
-  editor: { flex: 1, gap: 12, paddingVertical: 12 },
-  shortEditor: { gap: 4, paddingVertical: 4 },
+  headerPicker: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  editor: { flexGrow: 1, gap: 12, paddingVertical: 12 },
+  shortEditor: { gap: 4, paddingVertical: 8 },
 });

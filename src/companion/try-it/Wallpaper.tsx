@@ -5,8 +5,8 @@ import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 import { useColors } from '../ui/use-appearance';
 
 const PATCHES = [
-  { color: 'tint', centerX: '25%', opacity: 0.7 },
-  { color: 'ochre', centerX: '85%', opacity: 0.5 },
+  { color: 'tint', centerX: '20%', opacity: 0.6 },
+  { color: 'headerLetter', centerX: '90%', opacity: 0.45 },
 ] as const;
 
 /** Two soft patches of colour that show through the keyboard's glass, as an app's content would. */

@@ -35,7 +35,7 @@ export const FIELDS: Readonly<Record<FieldKind, FieldDefinition>> = {
   number: {
     label: { en: 'Number', ro: 'Număr' },
     placeholder: { en: 'Numbers stay as typed', ro: 'Numerele rămân cum le scrii' },
-    traits: { kind: 'number', capitalization: 'none', allowsCorrection: false, returnKey: 'next' },
+    traits: { kind: 'number', capitalization: 'none', allowsCorrection: false, returnKey: 'done' },
   },
   password: {
     label: { en: 'Password', ro: 'Parolă' },

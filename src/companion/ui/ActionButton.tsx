@@ -17,7 +17,7 @@ export function ActionButton({ label, isPrimary, onPress }: ActionButtonProps): 
   const colors = useColors();
   return (
     <Button
-      role="button"
+      accessibilityRole="button"
       backgroundColor={isPrimary ? colors.ochre : colors.panel}
       style={[styles.button, { borderColor: isPrimary ? colors.ochre : colors.hairline }]}
       onPress={() => onPress()}

@@ -8,7 +8,21 @@ import { CORNER_RADIUS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE } from './theme';
 import { Button } from './ui-lib';
 import { useColors } from './use-appearance';
 
+/** Palette keys, by the surface that the picker lies on. */
+const SURFACES = {
+  panel: { border: 'hairline', text: 'text', highlight: 'tint', selectedText: 'textOnTint' },
+  header: {
+    border: 'header',
+    text: 'textOnHeader',
+    highlight: 'textOnHeader',
+    selectedText: 'header',
+  },
+} as const;
+
+export type PickerSurface = keyof typeof SURFACES;
+
 interface SegmentedPickerProps<Value> {
+  readonly surface?: PickerSurface;
   readonly label: string;
   readonly options: readonly SettingOption<Value>[];
   readonly value: Value;
@@ -17,6 +31,7 @@ interface SegmentedPickerProps<Value> {
 
 /** Made of buttons, because ui-lib's SegmentedControl does not tell VoiceOver what is selected. */
 export function SegmentedPicker<Value extends string | number>({
+  surface = 'panel',
   label,
   options,
   value,
@@ -24,11 +39,12 @@ export function SegmentedPicker<Value extends string | number>({
 }: SegmentedPickerProps<Value>): ReactNode {
   const colors = useColors();
   const language = useLanguage();
+  const { border, text, highlight, selectedText } = SURFACES[surface];
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { backgroundColor: colors.panel, borderColor: colors.hairline }]}
+      style={[styles.group, { backgroundColor: colors[surface], borderColor: colors[border] }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -36,17 +52,19 @@ export function SegmentedPicker<Value extends string | number>({
           <Button
             key={option.value}
             link
-            role="radio"
+            accessibilityRole="radio"
             aria-label={option.label[language]}
             aria-checked={isSelected}
             hitSlop={0}
             style={styles.segment}
             onPress={() => !isSelected && onChange(option.value)}
           >
-            {isSelected && <View style={[styles.highlight, { backgroundColor: colors.tint }]} />}
+            {isSelected && (
+              <View style={[styles.highlight, { backgroundColor: colors[highlight] }]} />
+            )}
             <AppText
               variant="control"
-              color={isSelected ? 'textOnTint' : 'text'}
+              color={isSelected ? selectedText : text}
               numberOfLines={1}
               adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
@@ -61,7 +79,7 @@ export function SegmentedPicker<Value extends string | number>({
   );
 }
 
-const HIGHLIGHT_INSET = 3;
+const HIGHLIGHT_INSET = 4;
 
 const styles = StyleSheet.create({
   group: {

@@ -13,7 +13,7 @@ interface TextButtonProps {
 
 export function TextButton({ label, color, onPress }: TextButtonProps): ReactNode {
   return (
-    <Button link role="button" style={styles.button} onPress={() => onPress()}>
+    <Button link accessibilityRole="button" style={styles.button} onPress={() => onPress()}>
       <AppText variant="strong" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {label}
       </AppText>
