@@ -178,11 +178,16 @@ describe('the extension target', () => {
     expect(getBuildSettings(extension).INFOPLIST_KEY_CFBundleDisplayName).toBe(appJson.expo.name);
   });
 
+  test('copies the directory of built files as a folder reference', () => {
+    const [group] = extension.props.fileSystemSynchronizedGroups ?? [];
+    expect(group.props.explicitFolders).toEqual(['assets/generated']);
+  });
+
   describe.each(
     [BUNDLE_PATH, DICTIONARY_PATH, MANIFEST_PATH].map((file) => [path.basename(file), file]),
   )('%s', (fileName, builtPath) => {
     test('is a copy of the built file', () => {
-      const resource = readFileSync(path.join(extensionDirectory, 'generated', fileName));
+      const resource = readFileSync(path.join(extensionDirectory, 'assets/generated', fileName));
       expect(resource.equals(readFileSync(builtPath))).toBe(true);
     });
 
@@ -193,6 +198,12 @@ describe('the extension target', () => {
 
   test('has no App Group or other entitlement', () => {
     expect(getBuildSettings(extension)).not.toHaveProperty('CODE_SIGN_ENTITLEMENTS');
+  });
+
+  test('links zlib in every configuration', () => {
+    for (const { props } of extension.props.buildConfigurationList.props.buildConfigurations) {
+      expect(props.buildSettings.OTHER_LDFLAGS).toContain('-lz');
+    }
   });
 
   test('links no pod', () => {
