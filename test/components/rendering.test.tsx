@@ -1,10 +1,10 @@
-import * as elementProps from '../../src/companion/keyboard-view/element-props';
+import * as elementAccessibility from '../../src/companion/keyboard-view/element-accessibility';
 import * as windowClass from '../../src/companion/ui/use-window-class';
 import { activateKeys, renderApp } from './render-app';
 
 /** Every scene element calls getAccessibilityProps once per render. */
 function recordRenderedIds(action: () => void) {
-  const spy = jest.spyOn(elementProps, 'getAccessibilityProps');
+  const spy = jest.spyOn(elementAccessibility, 'getAccessibilityProps');
   action();
   const ids = spy.mock.calls.map(([element]) => element.id);
   spy.mockRestore();

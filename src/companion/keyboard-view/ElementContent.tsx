@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text, type TextStyle } from 'react-native';
+import { Text } from 'react-native';
 
 import type { ElementStyle, SceneElement } from '../../keyboard';
 import { Icon } from '../ui/Icon';
-
-const FONT_WEIGHTS: Record<ElementStyle['fontWeight'], TextStyle['fontWeight']> = {
-  regular: '400',
-  medium: '500',
-  semibold: '600',
-};
+import { getNativeStyles } from './element-styles';
 
 /** An SF Symbol is larger than its point size by about this factor. */
 const ICON_SCALE = 1.2;
@@ -18,7 +13,7 @@ interface ElementContentProps extends Pick<SceneElement, 'label' | 'icon'> {
 }
 
 export function ElementContent({ label, icon, style }: ElementContentProps): ReactNode {
-  const { color, fontSize, fontWeight, textAlign, maxLines } = style;
+  const { color, fontSize, maxLines } = style;
   if (icon !== undefined) return <Icon name={icon} color={color} size={fontSize * ICON_SCALE} />;
   if (label === undefined) return null;
   return (
@@ -28,7 +23,7 @@ export function ElementContent({ label, icon, style }: ElementContentProps): Rea
       adjustsFontSizeToFit
       minimumFontScale={0.7}
       numberOfLines={maxLines}
-      style={{ color, fontSize, fontWeight: FONT_WEIGHTS[fontWeight], textAlign }}
+      style={getNativeStyles(style).label}
     >
       {label}
     </Text>

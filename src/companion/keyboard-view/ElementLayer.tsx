@@ -3,7 +3,8 @@ import isEqual from 'react-fast-compare';
 import { StyleSheet, View } from 'react-native';
 
 import type { ElementStyle, SceneElement, Theme } from '../../keyboard';
-import { getAccessibilityProps, getBoxStyle, getFrameStyle } from './element-props';
+import { getAccessibilityProps } from './element-accessibility';
+import { getFrameStyle, getNativeStyles } from './element-styles';
 import { ElementContent } from './ElementContent';
 import type { InputHandler } from './input-handler';
 
@@ -44,7 +45,11 @@ export const ElementView = memo(function ElementView({
   return (
     <View
       testID={element.id}
-      style={[getFrameStyle(element.frame), getBoxStyle(style), isDecoration && styles.decoration]}
+      style={[
+        getFrameStyle(element.frame),
+        getNativeStyles(style).box,
+        isDecoration && styles.decoration,
+      ]}
       {...getAccessibilityProps(element, onInput)}
     >
       <ElementContent label={element.label} icon={element.icon} style={style} />

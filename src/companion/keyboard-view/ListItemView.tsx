@@ -4,7 +4,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { Action, ListItem, NamedAction, Rect, SceneElement, Theme } from '../../keyboard';
-import { getAccessibilityProps, getBoxStyle, getFrameStyle } from './element-props';
+import { getAccessibilityProps } from './element-accessibility';
+import { getFrameStyle, getNativeStyles } from './element-styles';
 import { ElementContent } from './ElementContent';
 import { ElementView } from './ElementLayer';
 import type { InputHandler } from './input-handler';
@@ -41,7 +42,7 @@ export const ListItemView = memo(function ListItemView({
         testID={id}
         style={({ pressed }) => [
           getFrameStyle(frame),
-          getBoxStyle(style),
+          getNativeStyles(style).box,
           pressed && styles.pressed,
         ]}
         onPress={() => onInput({ type: 'action', action })}
@@ -64,7 +65,11 @@ export const ListItemView = memo(function ListItemView({
         // VoiceOver reaches the same action through the row's custom actions.
         aria-hidden
         testID={`swipe-${item.id}`}
-        style={({ pressed }) => [styles.swipeButton, getBoxStyle(style), pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.swipeButton,
+          getNativeStyles(style).box,
+          pressed && styles.pressed,
+        ]}
         onPress={() => onInput({ type: 'action', action })}
       >
         <ElementContent label={label} style={style} />

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useCallback, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 import type { Action, ListItem, Rect, SceneList, Theme } from '../../keyboard';
-import { getFrameStyle } from './element-props';
+import { getFrameStyle } from './element-styles';
 import type { InputHandler } from './input-handler';
 import { ListItemView } from './ListItemView';
 
@@ -45,7 +45,10 @@ export const SceneListView = memo(function SceneListView({
           offset: itemOffsets[index],
         })}
         initialNumToRender={itemOffsets.filter((offset) => offset < visibleLength).length}
-        windowSize={5}
+        // An item can be a whole row of emoji, so few are mounted ahead, in small batches.
+        windowSize={3}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         // By default the first tap in a scroll view only blurs the focused text field.
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}

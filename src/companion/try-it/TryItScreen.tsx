@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EMPTY_TEXT_BUFFER } from '../../keyboard';
 import { ReinstallHint } from '../ReinstallHint';

@@ -1,11 +1,6 @@
-import {
-  type AccessibilityProps,
-  type AccessibilityRole,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import type { AccessibilityProps, AccessibilityRole } from 'react-native';
 
-import type { Accessibility, ElementStyle, Rect, SceneElement } from '../../keyboard';
+import type { Accessibility, SceneElement } from '../../keyboard';
 import type { InputHandler } from './input-handler';
 
 const ROLES: Record<Accessibility['role'], AccessibilityRole> = {
@@ -15,30 +10,6 @@ const ROLES: Record<Accessibility['role'], AccessibilityRole> = {
   header: 'header',
   text: 'text',
 };
-
-export function getFrameStyle({ x, y, width, height }: Rect): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width, height };
-}
-
-export function getBoxStyle({
-  fill,
-  cornerRadius,
-  borderColor,
-  shadow,
-  textAlign,
-  paddingX,
-}: ElementStyle): ViewStyle {
-  return {
-    justifyContent: 'center',
-    alignItems: textAlign === 'left' ? 'flex-start' : 'center',
-    paddingHorizontal: paddingX,
-    backgroundColor: fill,
-    borderRadius: cornerRadius,
-    ...(borderColor && { borderColor, borderWidth: StyleSheet.hairlineWidth }),
-    // A box-shadow blur is twice the equivalent Core Animation radius.
-    ...(shadow && { boxShadow: `0 ${shadow.offsetY}px ${2 * shadow.radius}px ${shadow.color}` }),
-  };
-}
 
 export function getAccessibilityProps(
   { accessibility, action }: SceneElement,
