@@ -12,7 +12,8 @@ import { closeTonePicker } from './panel';
 import type { Environment, FieldTraits, KeyboardEvent } from './protocol/events';
 import { createFieldState, type KeyboardState, type StepContext } from './state';
 import { saveRecord } from './storage/records';
-import { createShadowText, reconcileSnapshot } from './text/shadow-text';
+import { adoptSnapshot, reconcileSnapshot } from './text/reconciliation';
+import { createShadowText, scheduleVerification, type ShadowText } from './text/shadow-text';
 import { restoreColumn } from './typing/cursor';
 import { resetEditor } from './typing/editor';
 import { createSystemLexicon } from './vocabulary/system-lexicon';
@@ -47,7 +48,7 @@ export function step(
       return focusField(state, event.field, event);
     case 'textChanged':
       return event.field === undefined || isShallowEqual(event.field, state.field)
-        ? state
+        ? setShadowText(state, scheduleVerification(state.editor.text, event.time))
         : focusField(state, event.field, event);
     case 'hide': {
       const hiddenState = { ...state, ...createFieldState(state.field) };
@@ -77,8 +78,7 @@ function runTimers(initialState: KeyboardState, context: StepContext): KeyboardS
   const isDue = (deadline?: number | null): boolean => (deadline ?? Infinity) <= context.time;
   let state = initialState;
   if (isDue(state.editor.text.verifyAt)) {
-    const text = { ...state.editor.text, verifyAt: null };
-    state = { ...state, editor: { ...state.editor, text } };
+    state = setShadowText(state, { ...state.editor.text, verifyAt: null });
   }
   if (isDue(getGestureDeadline(state.gesture))) state = handleGestureTimeout(state, context);
   if (isDue(state.pendingColumn?.restoreAt)) state = restoreColumn(state, context);
@@ -88,14 +88,15 @@ function runTimers(initialState: KeyboardState, context: StepContext): KeyboardS
 
 function synchronizeText(state: KeyboardState, event: KeyboardEvent): KeyboardState {
   if (event.text === undefined) return state;
-  const text = reconcileSnapshot(state.editor.text, event.text, {
-    time: event.time,
-    isChangeReported: event.type === 'textChanged',
-  });
-  if (text === state.editor.text) return state;
-  if (text !== null) return { ...state, editor: { ...state.editor, text } };
-  const isSuspect = state.editor.text.isSuspect && event.text.hasText;
-  return resetEditor(state, { ...createShadowText(event.text), isSuspect });
+  const origin = { time: event.time, isChangeReported: event.type === 'textChanged' };
+  const text = reconcileSnapshot(state.editor.text, event.text, origin);
+  if (text === null)
+    return resetEditor(state, adoptSnapshot(state.editor.text, event.text, origin));
+  return setShadowText(state, text);
+}
+
+function setShadowText(state: KeyboardState, text: ShadowText): KeyboardState {
+  return text === state.editor.text ? state : { ...state, editor: { ...state.editor, text } };
 }
 
 function focusField(state: KeyboardState, field: FieldTraits, event: KeyboardEvent): KeyboardState {

@@ -14,13 +14,12 @@ function readNothing(buffer: TextBuffer): TextSnapshot {
   return { ...createSnapshot(buffer), before: null, after: null };
 }
 
-/** Each snapshot shows the text as it was at the snapshot before. */
-function createLaggingReader(): (buffer: TextBuffer) => TextSnapshot {
-  let previousBuffer: TextBuffer | undefined;
+/** Each snapshot shows the text as it was `lag` snapshots earlier. */
+function createLaggingReader(lag: number): (buffer: TextBuffer) => TextSnapshot {
+  const buffers: TextBuffer[] = [];
   return (buffer) => {
-    const snapshot = createSnapshot(previousBuffer ?? buffer);
-    previousBuffer = buffer;
-    return snapshot;
+    buffers.push(buffer);
+    return createSnapshot(buffers.at(-1 - lag) ?? buffers[0]);
   };
 }
 
@@ -32,8 +31,8 @@ it('restores a word that is longer than a truncated context', () => {
   expect(typeKeys('multumesc ', { readSnapshot })).toBe('mulțumesc ');
 });
 
-it('corrects and undoes while the context lags behind its own edits', () => {
-  expect(typeKeys('cred ca si \b', { readSnapshot: createLaggingReader() })).toBe('cred că si');
+it.each([1, 2])('corrects and undoes while the context lags by %i snapshots', (lag) => {
+  expect(typeKeys('cred ca si \b', { readSnapshot: createLaggingReader(lag) })).toBe('cred că si');
 });
 
 it('deletes nothing in a full field that drops its input', () => {
@@ -164,4 +163,94 @@ it('notices a Send that looked like lag', () => {
   simulator.replaceBuffer(EMPTY_TEXT_BUFFER);
   simulator.advanceTime(500);
   expect(isShiftOn(simulator)).toBe(true);
+});
+
+it('does not trust a stale context that follows a nil one', () => {
+  let readSnapshot = createSnapshot;
+  const { simulator, typist } = typeScenario('vin maine', {
+    readSnapshot: (buffer) => readSnapshot(buffer),
+  });
+  const staleSnapshot = createSnapshot(simulator.buffer);
+  readSnapshot = readNothing;
+  typist.typeText(',');
+  readSnapshot = () => staleSnapshot;
+  simulator.sendEvent({ type: 'action', action: 'acceptSuggestion:middle' });
+  expect(simulator.text).toBe('vin maine,');
+});
+
+it('does not trust a stale context that a deletion happens to match', () => {
+  let readSnapshot = createSnapshot;
+  const { simulator, typist } = typeScenario('vin stiri', {
+    readSnapshot: (buffer) => readSnapshot(buffer),
+  });
+  const readLagging = createLaggingReader(1);
+  readLagging(simulator.buffer);
+  readSnapshot = readNothing;
+  simulator.sendEvent({ type: 'hardwareKey', key: '\b' });
+  readSnapshot = readLagging;
+  simulator.sendEvent({ type: 'hardwareKey', key: '\b' });
+  typist.typeText(' ');
+  expect(simulator.text).toBe('vin sti ');
+});
+
+it('waits for a pause once the context has missed an insertion', () => {
+  // The context runs two letters late, and starts with text that the keyboard has not seen.
+  const readSnapshot = (buffer: TextBuffer) => ({
+    ...createSnapshot(buffer),
+    before: buffer.before.slice(0, -2),
+  });
+  expect(typeKeys('dacaca ', { before: '(„', readSnapshot })).toBe('(„dacaca ');
+});
+
+it('restores a word in which one context was nil', () => {
+  const readSnapshot = (buffer: TextBuffer) =>
+    buffer.before === 'mult' ? readNothing(buffer) : createSnapshot(buffer);
+  expect(typeKeys('multumesc ', { readSnapshot })).toBe('mulțumesc ');
+});
+
+it('inserts a prediction at a line start, where the context is nil', () => {
+  const readSnapshot = (buffer: TextBuffer) =>
+    buffer.before.endsWith('\n') ? readNothing(buffer) : createSnapshot(buffer);
+  const { simulator, typist } = typeScenario('da\n', { readSnapshot });
+  typist.tapElement('suggestion-middle');
+  expect(simulator.text).toMatch(/^da\n\S+ $/);
+});
+
+it('rereads a context that lagged its own callback', () => {
+  const { simulator } = startScenario({
+    before: 'vin maine',
+    field: { capitalization: 'sentences' },
+    readSnapshot: createLaggingReader(1),
+  });
+  simulator.replaceBuffer(EMPTY_TEXT_BUFFER);
+  simulator.advanceTime(100);
+  expect(isShiftOn(simulator)).toBe(true);
+});
+
+it('offers no replacement while the host shows none of the typed letters', () => {
+  const readSnapshot = () => createSnapshot({ ...EMPTY_TEXT_BUFFER, before: 'eu ' });
+  const { simulator } = typeScenario('asa', { before: 'eu ', readSnapshot });
+  expect(getSuggestedWords(simulator.scene)).toEqual([]);
+});
+
+it('goes on deleting whole words after a context that ended at a line break', () => {
+  const { simulator, typist } = startScenario({
+    before: `${'cuvinte '.repeat(20)}cuvinte\nun rand mai lung`,
+    readSnapshot: (buffer) => ({
+      ...createSnapshot(buffer),
+      before: buffer.before.split('\n').at(-1),
+    }),
+  });
+  typist.pressElement('key-backspace', 4000);
+  expect(simulator.text).toMatch(/^(cuvinte ){1,16}$/);
+});
+
+it('deletes one character instead of a word whose context may be stale', () => {
+  let readSnapshot = createSnapshot;
+  const { simulator } = typeScenario('vin maine', {
+    readSnapshot: (buffer) => readSnapshot(buffer),
+  });
+  readSnapshot = () => createSnapshot({ ...EMPTY_TEXT_BUFFER, before: 'altceva' });
+  simulator.sendEvent({ type: 'action', action: 'deleteWord:' });
+  expect(simulator.text).toBe('vin main');
 });

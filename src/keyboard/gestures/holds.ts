@@ -5,6 +5,7 @@ import { getMetrics } from '../layout/metrics';
 import { layOutPopup } from '../layout/popup';
 import { getAlternates } from '../layout/rows';
 import type { KeyboardState, StepContext } from '../state';
+import { isReliable } from '../text/shadow-text';
 import { invalidateUndo } from '../typing/editor';
 import type { DeleteGesture, Gesture, PressGesture } from './gesture';
 
@@ -76,12 +77,18 @@ function repeatDeletion(
   context: StepContext,
 ): KeyboardState {
   const name = gesture.deletionCount < CHARACTER_DELETION_COUNT ? 'deleteCharacter' : 'deleteWord';
+  const { text } = state.editor;
+  // A word's length is unknown until the host has had time to show the last deletion.
+  if (name === 'deleteWord' && !isReliable(text) && context.time < text.lagEndsAt) {
+    return { ...state, gesture: { ...gesture, deadline: text.lagEndsAt } };
+  }
+
   const deletionCount = gesture.deletionCount + 1;
   const interval =
     deletionCount < CHARACTER_DELETION_COUNT
       ? CHARACTER_DELETE_INTERVAL_MS
       : WORD_DELETE_INTERVAL_MS;
-  if (state.editor.text.before !== '') playKeyFeedback(state, name, context);
+  if (text.before !== '') playKeyFeedback(state, name, context);
   return {
     ...runCommand(state, { name, argument: '' }, context),
     gesture: { ...gesture, deletionCount, deadline: context.time + interval },

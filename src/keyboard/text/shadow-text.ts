@@ -14,11 +14,22 @@ export interface ShadowText extends TextWindow {
   readonly isSuspect: boolean;
   /** The text before each unconfirmed edit, oldest first. A lagging host may still report it. */
   readonly history: readonly PastWindow[];
-  /** Set while the host is more than one keystroke behind. It may be dropping the input. */
+  /** Set once a lagging host has shown some of the edits in `history`. */
+  readonly isCatchingUp: boolean;
+  /** Set while the host has shown none of several keystrokes. A full field drops its input. */
   readonly isStalled: boolean;
+  readonly verification: Verification;
+  /** Until when a lagging host may not show the last edit. */
+  readonly lagEndsAt: number;
   /** When to wake for a fresh snapshot. */
   readonly verifyAt: number | null;
 }
+
+/**
+ * A snapshot that differs soon after an edit may predate that edit. The copy is then trusted again
+ * after a pause in typing or, for `awaitsInsertion`, as soon as the host shows a new insertion.
+ */
+export type Verification = 'verified' | 'awaitsInsertion' | 'awaitsPause';
 
 interface PastWindow extends TextWindow {
   readonly expiresAt: number;
@@ -35,12 +46,20 @@ export const EMPTY_SHADOW_TEXT: ShadowText = {
   hasSelection: false,
   isSuspect: false,
   history: [],
+  isCatchingUp: false,
   isStalled: false,
+  verification: 'verified',
+  lagEndsAt: 0,
   verifyAt: null,
 };
 
 export function createShadowText(snapshot: TextSnapshot): ShadowText {
   return { ...EMPTY_SHADOW_TEXT, ...readSnapshot(snapshot) };
+}
+
+/** Whether the field is known to end with `text.before`, so that a correction may rewrite it. */
+export function isReliable(text: ShadowText): boolean {
+  return !text.isStalled && text.verification === 'verified';
 }
 
 /** Records the result of the keyboard's own edit. */
@@ -55,61 +74,31 @@ export function recordEdit(
     hasSelection: text.hasSelection,
     expiresAt: time + MAX_HOST_LAG_MS,
   };
-  const needsMoreContext = before === '' || after !== text.after || before === text.before;
+  const needsSnapshot =
+    before === '' || after !== text.after || before === text.before || !isReliable(text);
   return {
     before: sliceEnd(before, MAX_SNAPSHOT_LENGTH),
     after: sliceStart(after, MAX_SNAPSHOT_LENGTH),
     hasSelection: false,
     isSuspect: text.isSuspect || text.hasSelection,
     history: text.history.slice(1 - MAX_HISTORY_LENGTH).concat(pastWindow),
+    isCatchingUp: text.isCatchingUp,
     isStalled: text.isStalled,
-    verifyAt: needsMoreContext ? (text.verifyAt ?? time + VERIFY_DELAY_MS) : null,
+    verification: text.verification,
+    lagEndsAt: pastWindow.expiresAt,
+    verifyAt: needsSnapshot ? (text.verifyAt ?? time + VERIFY_DELAY_MS) : null,
   };
 }
 
-/** Returns the copy updated by `snapshot`, or null if something else changed the text or cursor. */
-export function reconcileSnapshot(
-  text: ShadowText,
-  snapshot: TextSnapshot,
-  { time, isChangeReported }: { readonly time: number; readonly isChangeReported: boolean },
-): ShadowText | null {
-  const reported = readSnapshot(snapshot);
-  if (isViewOf(reported, text)) {
-    // After a reported change the cursor may be elsewhere, behind the same suffix.
-    return confirmText(text, isChangeReported ? reported.before : text.before);
-  }
-
-  const pastWindow = text.history
-    .filter((past) => time < past.expiresAt && isViewOf(reported, past))
-    .pop();
-  if (pastWindow !== undefined) {
-    const isStalled = pastWindow.expiresAt < text.history[text.history.length - 1].expiresAt;
-    return { ...text, isStalled, verifyAt: pastWindow.expiresAt };
-  }
-
-  // More text at the start is a paste, unless it only refills a context or the snapshot's window.
-  const isRefill = !isChangeReported || reported.before.length >= MAX_SNAPSHOT_LENGTH - 1;
-  return isRefill && isViewOf(text, reported) ? confirmText(text, reported.before) : null;
+/** The proxy may lag its own notice of a change, so the text is read again shortly after. */
+export function scheduleVerification(text: ShadowText, time: number): ShadowText {
+  return { ...text, verifyAt: Math.min(text.verifyAt ?? Infinity, time + VERIFY_DELAY_MS) };
 }
 
-function readSnapshot({ before, after, hasSelection }: TextSnapshot): TextWindow {
+export function readSnapshot({ before, after, hasSelection }: TextSnapshot): TextWindow {
   return {
     before: sliceEnd(before ?? '', MAX_SNAPSHOT_LENGTH),
     after: sliceStart(after ?? '', MAX_SNAPSHOT_LENGTH),
     hasSelection,
   };
-}
-
-/** Whether `view` is `text`, possibly without its start. An empty side confirms no other text. */
-function isViewOf(view: TextWindow, text: TextWindow): boolean {
-  return (
-    view.hasSelection === text.hasSelection &&
-    view.after === text.after &&
-    (view.before === '' ? text.before === '' : text.before.endsWith(view.before))
-  );
-}
-
-function confirmText(text: ShadowText, before: string): ShadowText {
-  const isUnchanged = before === text.before && text.history.length === 0;
-  return isUnchanged ? text : { ...text, before, history: [], isStalled: false };
 }

@@ -3,7 +3,7 @@
 import type { Edit } from '../../contract/edit';
 import type { StepContext } from '../state';
 import { dropLastGraphemes, getFirstGrapheme, getLastGrapheme, splitGraphemes } from './graphemes';
-import { recordEdit, type ShadowText } from './shadow-text';
+import { isReliable, recordEdit, type ShadowText } from './shadow-text';
 
 export function insertText(text: ShadowText, inserted: string, context: StepContext): ShadowText {
   context.effects.push({ type: 'insertText', text: inserted });
@@ -19,7 +19,8 @@ export function deleteBackward(text: ShadowText, count: number, context: StepCon
 
 /** Rewrites only the tail that differs. Returns null unless the text ends with `edit.remove`. */
 export function applyEdit(text: ShadowText, edit: Edit, context: StepContext): ShadowText | null {
-  if (text.hasSelection || text.isStalled || !text.before.endsWith(edit.remove)) return null;
+  if (text.hasSelection || !text.before.endsWith(edit.remove)) return null;
+  if (edit.remove !== '' && !isReliable(text)) return null;
 
   const removed = splitGraphemes(edit.remove);
   const inserted = splitGraphemes(edit.insert);

@@ -9,6 +9,7 @@ import { getTrailingChunk, isInLiteral } from '../../romanian/literals';
 import { getTrailingWord, getWordContinuation } from '../../romanian/words';
 import type { KeyboardState } from '../state';
 import { sliceEnd } from '../text/graphemes';
+import { isReliable } from '../text/shadow-text';
 import { findExpansion } from '../vocabulary/system-lexicon';
 import { findSimilarForms } from '../vocabulary/word-index';
 import { alignKeystrokes } from './composition';
@@ -40,6 +41,8 @@ export function getCurrentWord(state: KeyboardState): CurrentWord | null {
   if (word.length > MAX_TOKEN_LENGTH || word !== normalizeLetters(word)) return null;
 
   const chunk = getTrailingChunk(text.before);
+  // The bar must not promise a replacement that `applyEdit` would refuse.
+  if (chunk !== '' && !isReliable(text)) return null;
   if (tail === '' && findShortcutExpansion(state, chunk) !== undefined) {
     return describeWord(state, chunk, '');
   }

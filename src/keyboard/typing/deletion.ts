@@ -2,6 +2,7 @@ import { getTrailingChunk } from '../../romanian/literals';
 import { getTrailingWord } from '../../romanian/words';
 import type { KeyboardState, StepContext } from '../state';
 import { getLastGrapheme, splitGraphemes } from '../text/graphemes';
+import { isReliable } from '../text/shadow-text';
 import { applyEdit, deleteBackward } from '../text/text-edits';
 import { dropKeystroke } from './composition';
 import { EMPTY_EDITOR, resetEditor, setEditor } from './editor';
@@ -18,7 +19,8 @@ export function deleteWord(state: KeyboardState, context: StepContext): Keyboard
   const { text } = state.editor;
   const trimmedText = text.before.trimEnd();
   const start = trimmedText.length - getTrailingChunk(trimmedText).length;
-  const count = Math.max(1, splitGraphemes(text.before.slice(start)).length);
+  const wordLength = splitGraphemes(text.before.slice(start)).length;
+  const count = isReliable(text) ? Math.max(1, wordLength) : 1;
   return resetEditor(uncountLastWord(state, context.time), deleteBackward(text, count, context));
 }
 

@@ -2,6 +2,7 @@ import memoizeOne from 'memoize-one';
 import type { Engine, Suggestions } from '../../contract/engine';
 import { applyCasing } from '../../romanian/casing';
 import type { KeyboardState } from '../state';
+import { isReliable } from '../text/shadow-text';
 import { getCurrentWord } from './current-word';
 import { getShiftMode, type ShiftMode } from './shift';
 
@@ -71,6 +72,7 @@ function haveSameInputs(
     text.after === lastText.after &&
     text.hasSelection === lastText.hasSelection &&
     text.isSuspect === lastText.isSuspect &&
+    isReliable(text) === isReliable(lastText) &&
     state.field === lastState.field &&
     state.settings === lastState.settings &&
     state.learnedWords === lastState.learnedWords &&
