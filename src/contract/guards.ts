@@ -31,8 +31,12 @@ export function createObjectGuard<Shape>(guards: {
   readonly [Key in keyof Required<Shape>]: Guard<Shape[Key]>;
 }): Guard<Shape> {
   const keys = Object.keys(guards) as (keyof Shape)[];
-  return (value): value is Shape =>
-    typeof value === 'object' &&
-    value !== null &&
-    keys.every((key) => guards[key]((value as Shape)[key]));
+  const keyGuards = keys.map((key) => guards[key]);
+  return (value): value is Shape => {
+    if (typeof value !== 'object' || value === null) return false;
+    for (let index = 0; index < keys.length; index++) {
+      if (!keyGuards[index]((value as Shape)[keys[index]])) return false;
+    }
+    return true;
+  };
 }

@@ -1,24 +1,40 @@
 import type { KeyboardOutput, Scene } from '../keyboard';
-import type { EmbeddedOutput } from './api';
 
 /** Returns an `EmbeddedOutput` as JSON. */
 export type OutputEncoder = (output: KeyboardOutput) => string;
+
+type PartEncoder = (part: object) => string;
+
+const cachedJson = new WeakMap<object, string>();
+
+/** The keys and the overlay alternate between a few objects, so each is serialized once. */
+const PART_ENCODERS: Readonly<Record<keyof Scene, PartEncoder>> = {
+  surface: JSON.stringify,
+  theme: JSON.stringify,
+  bar: JSON.stringify,
+  keys: encodeRecurringPart,
+  lists: JSON.stringify,
+  overlay: encodeRecurringPart,
+};
+const PART_NAMES = Object.keys(PART_ENCODERS) as (keyof Scene)[];
 
 /** The encoder omits each part of the scene that is the same object as in its previous call. */
 export function createOutputEncoder(): OutputEncoder {
   let previousScene: Partial<Scene> = {};
   return ({ scene, effects, wakeAt }) => {
-    const selectChanged = <Name extends keyof Scene>(name: Name): Scene[Name] | undefined =>
-      scene[name] === previousScene[name] ? undefined : scene[name];
-    const changedParts = {
-      surface: selectChanged('surface'),
-      theme: selectChanged('theme'),
-      bar: selectChanged('bar'),
-      keys: selectChanged('keys'),
-      lists: selectChanged('lists'),
-      overlay: selectChanged('overlay'),
-    } satisfies Record<keyof Scene, unknown>;
+    const changedParts = PART_NAMES.filter((name) => scene[name] !== previousScene[name]).map(
+      (name) => `"${name}":${PART_ENCODERS[name](scene[name])}`,
+    );
     previousScene = scene;
-    return JSON.stringify({ scene: changedParts, effects, wakeAt } satisfies EmbeddedOutput);
+    return `{"scene":{${changedParts.join()}},"effects":${JSON.stringify(effects)},"wakeAt":${wakeAt}}`;
   };
+}
+
+function encodeRecurringPart(part: object): string {
+  let json = cachedJson.get(part);
+  if (json === undefined) {
+    json = JSON.stringify(part);
+    cachedJson.set(part, json);
+  }
+  return json;
 }

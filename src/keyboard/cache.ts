@@ -1,8 +1,10 @@
-export type Cache<Owner, Value> = (owner: Owner, key: string, createValue: () => Value) => Value;
+type CacheKey = string | object;
+
+export type Cache<Owner, Value> = (owner: Owner, key: CacheKey, createValue: () => Value) => Value;
 
 /** Creates a two-level cache whose values live as long as their owner object. */
 export function createCache<Owner extends object, Value>(): Cache<Owner, Value> {
-  const valuesByOwner = new WeakMap<Owner, Map<string, Value>>();
+  const valuesByOwner = new WeakMap<Owner, Map<CacheKey, Value>>();
   return (owner, key, createValue) => {
     let values = valuesByOwner.get(owner);
     if (values === undefined) {

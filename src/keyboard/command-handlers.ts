@@ -11,8 +11,8 @@ import {
   chooseSetting,
   forgetAllWords,
   forgetWord,
-  showMoreWords,
   showSheet,
+  showWordPage,
   toggleForgetConfirmation,
   toggleSetting,
 } from './sheet-commands';
@@ -48,7 +48,7 @@ const HANDLERS: Readonly<Record<CommandName, Handler>> = {
   closePanel,
   toggleSetting,
   chooseSetting,
-  showMoreWords,
+  showWordPage,
   forgetWord,
   toggleForgetConfirmation,
   forgetAllWords: (state, _, context) => forgetAllWords(state, context),

@@ -1,5 +1,6 @@
 import type { Point } from './layout/geometry';
 import type { Action, Rect } from './protocol/scene';
+import { sanitizeText } from './text/sanitize-text';
 
 const COMMAND_NAMES = [
   'typeCharacter',
@@ -22,7 +23,7 @@ const COMMAND_NAMES = [
   'closePanel',
   'toggleSetting',
   'chooseSetting',
-  'showMoreWords',
+  'showWordPage',
   'forgetWord',
   'toggleForgetConfirmation',
   'forgetAllWords',
@@ -47,12 +48,13 @@ export function createAction(name: CommandName, argument = ''): Action {
 
 export function parseAction(action: Action): Command | null {
   const name = COMMAND_NAMES.find((candidate) => action.startsWith(createAction(candidate)));
-  return name === undefined ? null : { name, argument: action.slice(createAction(name).length) };
+  if (name === undefined) return null;
+  return { name, argument: sanitizeText(action.slice(createAction(name).length)) };
 }
 
 export function mapHardwareKey(key: string): Command {
   if (key === ' ') return { name: 'typeSpace', argument: '' };
   if (key === '\n') return { name: 'typeReturn', argument: '' };
   if (key === '\b') return { name: 'deleteCharacter', argument: '' };
-  return { name: 'typeCharacter', argument: key };
+  return { name: 'typeCharacter', argument: sanitizeText(key) };
 }

@@ -27,7 +27,7 @@ export type SheetPage = (typeof SHEET_PAGES)[number];
 export interface SheetPanel {
   readonly type: 'sheet';
   readonly page: SheetPage;
-  readonly visibleWordCount: number;
+  readonly wordPageIndex: number;
   readonly isConfirmingForget: boolean;
 }
 

@@ -10,14 +10,11 @@ import type { KeyboardState, StepContext } from './state';
 import { saveRecord } from './storage/records';
 import { NO_LEARNED_WORDS, removeLearnedWord } from './vocabulary/learned-words';
 
-// The list grows by this many words at a time, so that 2,000 rows never cross the bridge at once.
-const WORD_PAGE_SIZE = 100;
-
 export function showSheet(state: KeyboardState, { argument }: Command): KeyboardState {
   const page = SHEET_PAGES.find((candidate) => candidate === argument) ?? 'settings';
   return {
     ...state,
-    panel: { type: 'sheet', page, visibleWordCount: WORD_PAGE_SIZE, isConfirmingForget: false },
+    panel: { type: 'sheet', page, wordPageIndex: 0, isConfirmingForget: false },
   };
 }
 
@@ -48,10 +45,9 @@ export function chooseSetting(
   return state;
 }
 
-export function showMoreWords(state: KeyboardState): KeyboardState {
-  return updateSheet(state, (sheet) => ({
-    visibleWordCount: sheet.visibleWordCount + WORD_PAGE_SIZE,
-  }));
+export function showWordPage(state: KeyboardState, { argument }: Command): KeyboardState {
+  const wordPageIndex = Number(argument);
+  return Number.isInteger(wordPageIndex) ? updateSheet(state, () => ({ wordPageIndex })) : state;
 }
 
 export function forgetWord(

@@ -133,11 +133,25 @@ describe('with 2,000 learned words', () => {
     expect(stored).not.toContain(createWord(oldestIndex));
   });
 
-  it('the list grows a page at a time', () => {
+  it('the pages of the list show every word once', () => {
     const scenario = startScenario({ records });
     openLearnedWords(scenario);
-    scenario.typist.tapListElement('showMore');
-    expect(getListLabels(scenario.simulator, 'word-')).toHaveLength(200);
+    const listedWords = getListLabels(scenario.simulator, 'word-');
+    while (getListLabels(scenario.simulator, 'nextWords').length > 0) {
+      scenario.typist.tapListElement('nextWords');
+      listedWords.push(...getListLabels(scenario.simulator, 'word-'));
+    }
+    expect(listedWords).toHaveLength(2000);
+    expect(new Set(listedWords).size).toBe(2000);
+  });
+
+  it('the list returns to its previous page', () => {
+    const scenario = startScenario({ records });
+    openLearnedWords(scenario);
+    const firstPage = getListLabels(scenario.simulator);
+    scenario.typist.tapListElement('nextWords');
+    scenario.typist.tapListElement('previousWords');
+    expect(getListLabels(scenario.simulator)).toEqual(firstPage);
   });
 });
 

@@ -25,11 +25,12 @@ function hashInputs(): string {
 }
 
 function writeEmojiModule(header: string): void {
-  // Inside a function, the string is not allocated until the emoji panel first opens.
+  // JavaScriptCore skips the strings of an array literal until its function first runs. It decodes
+  // a returned string or a template literal while it loads the script, which slows the cold start.
   const source = [
     header,
     '// Data: Emojibase (MIT) and Unicode CLDR (Unicode License v3).',
-    'export function getEmojiTable(): string {',
+    'export function getEmojiTable(): string[] {',
     `  return ${JSON.stringify(formatEmojiTable(readEmoji()))};`,
     '}\n',
   ].join('\n');

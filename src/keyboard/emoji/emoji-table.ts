@@ -18,16 +18,14 @@ export interface Emoji {
   readonly keywords: string;
 }
 
-export function formatEmojiTable(emojiList: readonly Emoji[]): string {
-  return emojiList
-    .map(({ text, group, version, lightVariant, variantVersion, name, keywords }) =>
-      [text, group, version, lightVariant, variantVersion, name.ro, name.en, keywords].join('\t'),
-    )
-    .join('\n');
+export function formatEmojiTable(emojiList: readonly Emoji[]): string[] {
+  return emojiList.map(({ text, group, version, lightVariant, variantVersion, name, keywords }) =>
+    [text, group, version, lightVariant, variantVersion, name.ro, name.en, keywords].join('\t'),
+  );
 }
 
-export function parseEmojiTable(table: string): Emoji[] {
-  return table.split('\n').map((row) => {
+export function parseEmojiTable(rows: readonly string[]): Emoji[] {
+  return rows.map((row) => {
     const [text, group, version, lightVariant, variantVersion, ro, en, keywords] = row.split('\t');
     return {
       text,

@@ -101,6 +101,7 @@ export interface ElementStyle {
   readonly cornerRadius: number;
   /** The colour of a hairline around the fill. */
   readonly borderColor?: Color;
+  /** `radius` is Core Animation's shadow radius, which is half a CSS blur radius. */
   readonly shadow?: { readonly color: Color; readonly offsetY: number; readonly radius: number };
   /** The colour of the label or icon. */
   readonly color: Color;

@@ -47,7 +47,8 @@ export const LABELS = {
     en: 'A new word is learned once you type it and keep it twice.',
     ro: 'Un cuvânt nou e învățat după ce îl scrii și îl păstrezi de două ori.',
   },
-  showMore: { en: 'Show more', ro: 'Arată mai multe' },
+  previousWords: { en: 'Previous words', ro: 'Cuvintele anterioare' },
+  nextWords: { en: 'Next words', ro: 'Cuvintele următoare' },
 } as const satisfies Record<string, LocalizedText>;
 
 export const LAYER_LABELS: Readonly<Record<Layer, LocalizedText>> = {

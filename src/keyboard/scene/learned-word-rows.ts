@@ -1,8 +1,8 @@
-import { createAction } from '../command';
-import { createRect } from '../layout/geometry';
+import { createAction, type CommandName } from '../command';
+import { clamp, createRect } from '../layout/geometry';
 import type { SheetPanel } from '../panel';
 import type { Environment } from '../protocol/events';
-import type { Action, ListItem, Rect } from '../protocol/scene';
+import type { ListItem, Rect } from '../protocol/scene';
 import { listLearnedForms, type LearnedWords } from '../vocabulary/learned-words';
 import { LABELS, localize } from './labels';
 import { createRowItem, createTextItem } from './list-items';
@@ -13,18 +13,22 @@ const HINT_HEIGHT = 28;
 const MESSAGE_HEIGHT = 64;
 const BUTTON_GAP = 8;
 
+// All 2,000 rows would be 700 KB of JSON, which the host would decode again after each deletion.
+const WORD_PAGE_SIZE = 100;
+
 /** By their key in `LABELS`. */
 const BUTTONS = {
-  forgetLearnedWords: { style: 'destructiveRow', action: createAction('toggleForgetConfirmation') },
-  cancel: { style: 'row', action: createAction('toggleForgetConfirmation') },
-  forget: { style: 'swipeButton', action: createAction('forgetAllWords') },
-  showMore: { style: 'row', action: createAction('showMoreWords') },
-} as const satisfies Record<string, { style: StyleName; action: Action }>;
+  forgetLearnedWords: { style: 'destructiveRow', command: 'toggleForgetConfirmation' },
+  cancel: { style: 'row', command: 'toggleForgetConfirmation' },
+  forget: { style: 'swipeButton', command: 'forgetAllWords' },
+  previousWords: { style: 'row', command: 'showWordPage' },
+  nextWords: { style: 'row', command: 'showWordPage' },
+} as const satisfies Record<string, { style: StyleName; command: CommandName }>;
 
 export function createLearnedWordRows(
   width: number,
   words: LearnedWords,
-  { isConfirmingForget, visibleWordCount }: SheetPanel,
+  { isConfirmingForget, wordPageIndex }: SheetPanel,
   environment: Environment,
 ): ListItem[] {
   const frame = createRect(0, 0, width, ROW_HEIGHT);
@@ -52,15 +56,32 @@ export function createLearnedWordRows(
     ];
   }
 
-  const deleteLabel = localize(LABELS.delete, environment);
-  const hasMoreWords = words.learned.length > visibleWordCount;
   return [
     forgetRow,
     createMessage('swipeToDelete', HINT_HEIGHT, 'footnote'),
-    ...listLearnedForms(words, visibleWordCount).map((form) =>
+    ...createWordPage(words, wordPageIndex, frame, environment),
+  ];
+}
+
+function createWordPage(
+  words: LearnedWords,
+  requestedIndex: number,
+  frame: Rect,
+  environment: Environment,
+): ListItem[] {
+  const lastPageIndex = Math.ceil(words.learned.length / WORD_PAGE_SIZE) - 1;
+  // Deletions may have emptied the requested page.
+  const pageIndex = clamp(requestedIndex, 0, lastPageIndex);
+  const start = pageIndex * WORD_PAGE_SIZE;
+  const deleteLabel = localize(LABELS.delete, environment);
+  const createPageButton = (name: keyof typeof BUTTONS, targetIndex: number): ListItem =>
+    createRowItem([createRowButton(name, frame, environment, String(targetIndex))]);
+  return [
+    ...(pageIndex > 0 ? [createPageButton('previousWords', pageIndex - 1)] : []),
+    ...listLearnedForms(words, start, start + WORD_PAGE_SIZE).map((form) =>
       createWordRow(form, frame, deleteLabel),
     ),
-    ...(hasMoreWords ? [createRowItem([createRowButton('showMore', frame, environment)])] : []),
+    ...(pageIndex < lastPageIndex ? [createPageButton('nextWords', pageIndex + 1)] : []),
   ];
 }
 
@@ -68,9 +89,12 @@ function createRowButton(
   name: keyof typeof BUTTONS,
   frame: Rect,
   environment: Environment,
+  argument = '',
 ): Element {
+  const { style, command } = BUTTONS[name];
   const label = localize(LABELS[name], environment);
-  return { ...BUTTONS[name], id: name, frame, label, accessibility: { role: 'button', label } };
+  const action = createAction(command, argument);
+  return { id: name, frame, style, label, action, accessibility: { role: 'button', label } };
 }
 
 function createWordRow(form: string, frame: Rect, deleteLabel: string): ListItem {

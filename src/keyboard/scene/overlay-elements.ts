@@ -1,6 +1,7 @@
-import type { Gesture } from '../gestures/gesture';
+import type { PopupGesture } from '../gestures/gesture';
 import { createRect } from '../layout/geometry';
 import type { Key } from '../layout/key';
+import type { Layout } from '../layout/layout';
 import { getMetrics } from '../layout/metrics';
 import { placeAbove } from '../layout/popup';
 import type { Rect } from '../protocol/scene';
@@ -20,26 +21,23 @@ const PRESSED_STYLES: Readonly<Partial<Record<StyleName, StyleName>>> = {
 const PREVIEW_OVERHANG = 11;
 const STEM_OVERLAP = 11;
 
-export function createGestureElements(
-  gesture: Gesture,
-  isOnBar: boolean,
+export function createPopupElements(
+  { key, popup, selectedOption }: PopupGesture,
   display: KeyDisplay,
 ): Element[] {
-  const { key } = gesture;
-  if (isOnBar) return [createHighlight(key)];
+  return [
+    ...createCallout(key, popup.frame),
+    ...popup.options.map((option): Element => ({
+      id: option.id,
+      frame: option.frame,
+      style: option === selectedOption ? 'selectedOption' : 'option',
+      label: applyShift(option.value, display.shiftMode),
+    })),
+  ];
+}
 
-  if (gesture.type === 'popup') {
-    const { popup, selectedOption } = gesture;
-    return [
-      ...createCallout(key, popup.frame),
-      ...popup.options.map((option): Element => ({
-        id: option.id,
-        frame: option.frame,
-        style: option === selectedOption ? 'selectedOption' : 'option',
-        label: applyShift(option.value, display.shiftMode),
-      })),
-    ];
-  }
+export function createPressElements(key: Key, layout: Layout, display: KeyDisplay): Element[] {
+  if (layout.barKeys.includes(key)) return [createHighlight(key)];
 
   // A finger hides a phone's key, but not a tablet's.
   const metrics = getMetrics(display.environment);

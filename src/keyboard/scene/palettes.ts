@@ -58,7 +58,7 @@ export const PALETTES: Readonly<Record<Appearance, Palette>> = {
     pressedFunctionKey: '#63656AFF',
     keyEdge: '#FFFFFF14',
     keyShadow: '#00000059',
-    popup: '#63656AFF',
+    popup: '#6E727CFF',
     popupShadow: '#00000080',
     row: '#FFFFFF1A',
     highlight: '#FFFFFF29',

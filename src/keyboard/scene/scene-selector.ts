@@ -2,6 +2,7 @@ import memoizeOne from 'memoize-one';
 import type { Suggestions } from '../../contract/engine';
 import type { Settings } from '../../contract/settings';
 import { createCache } from '../cache';
+import type { Key } from '../layout/key';
 import { getLayout, type Layout } from '../layout/layout';
 import { getTonePicker, type SheetPanel } from '../panel';
 import type { Environment } from '../protocol/events';
@@ -12,7 +13,7 @@ import type { LearnedWords } from '../vocabulary/learned-words';
 import { createEmojiGrid, createSearchResults, createTonePicker } from './emoji-elements';
 import { createKeyElements, createTrackpadElements, type KeyDisplay } from './key-elements';
 import { createLearnedWordRows } from './learned-word-rows';
-import { createGestureElements } from './overlay-elements';
+import { createPopupElements, createPressElements } from './overlay-elements';
 import { createPanelHeader } from './panel-headers';
 import { createSettingsRows } from './settings-rows';
 import { createSuggestionBar } from './suggestion-bar';
@@ -24,6 +25,7 @@ const EMPTY_PART: readonly never[] = [];
 
 const getCachedDisplay = createCache<Environment, KeyDisplay>();
 const getCachedKeys = createCache<Layout, Scene['keys']>();
+const getCachedPress = createCache<Key, Scene['overlay']>();
 
 /** The selector rebuilds only the parts of the scene whose inputs changed. */
 export function createSceneSelector(): SceneSelector {
@@ -34,7 +36,7 @@ export function createSceneSelector(): SceneSelector {
   const selectSearchResults = memoizeOne(createSearchResults);
   const selectSheetList = memoizeOne(createSheetList);
   const selectTonePicker = memoizeOne(createTonePicker);
-  const selectGestureElements = memoizeOne(createGestureElements);
+  const selectPopupElements = memoizeOne(createPopupElements);
   const wrapList = memoizeOne((list: SceneList, isInteractive: boolean) => [
     { ...list, isInteractive },
   ]);
@@ -54,17 +56,24 @@ export function createSceneSelector(): SceneSelector {
     }
   }
 
-  function selectOverlay(state: KeyboardState, layout: Layout): Scene['overlay'] {
+  function selectOverlay(
+    state: KeyboardState,
+    layout: Layout,
+    display: KeyDisplay,
+  ): Scene['overlay'] {
     const { gesture } = state;
     const tonePicker = getTonePicker(state.panel);
     if (tonePicker !== null) return selectTonePicker(tonePicker, gesture?.key, state.environment);
     if (gesture === null || gesture.type === 'trackpad') return EMPTY_PART;
-    return selectGestureElements(gesture, layout.barKeys.includes(gesture.key), getDisplay(state));
+    if (gesture.type === 'popup') return selectPopupElements(gesture, display);
+    const { key } = gesture;
+    return getCachedPress(key, display, () => createPressElements(key, layout, display));
   }
 
   return (state, suggestions) => {
     const { panel, environment } = state;
     const layout = getLayout(state);
+    const display = getDisplay(state);
     const list = selectList(state, layout.listFrame);
     return {
       surface: layout.surface,
@@ -73,33 +82,29 @@ export function createSceneSelector(): SceneSelector {
         panel === null
           ? selectSuggestionBar(layout, suggestions, environment)
           : selectPanelHeader(layout, panel, environment),
-      keys: selectKeys(state, layout),
+      keys: selectKeys(state, layout, display),
       lists: list === null ? EMPTY_PART : wrapList(list, getTonePicker(panel) === null),
-      overlay: selectOverlay(state, layout),
+      overlay: selectOverlay(state, layout, display),
     };
   };
 }
 
-function selectKeys(state: KeyboardState, layout: Layout): Scene['keys'] {
+function selectKeys(state: KeyboardState, layout: Layout, display: KeyDisplay): Scene['keys'] {
   if (state.gesture?.type === 'trackpad') {
     return getCachedKeys(layout, 'trackpad', () => createTrackpadElements(layout.keys));
   }
-  const display = getDisplay(state);
-  return getCachedKeys(layout, getDisplayKey(display), () =>
-    createKeyElements(layout.keys, display),
-  );
+  return getCachedKeys(layout, display, () => createKeyElements(layout.keys, display));
 }
 
 function getDisplay({ environment, panel, shift, field }: KeyboardState): KeyDisplay {
-  const display: KeyDisplay =
-    panel?.type === 'search'
-      ? { environment, shiftMode: 'off', returnKey: 'done' }
-      : { environment, shiftMode: getShiftMode(shift), returnKey: field.returnKey };
-  return getCachedDisplay(environment, getDisplayKey(display), () => display);
-}
-
-function getDisplayKey({ shiftMode, returnKey }: KeyDisplay): string {
-  return `${shiftMode} ${returnKey}`;
+  const isSearching = panel?.type === 'search';
+  const shiftMode = isSearching ? 'off' : getShiftMode(shift);
+  const returnKey = isSearching ? 'done' : field.returnKey;
+  return getCachedDisplay(environment, `${shiftMode} ${returnKey}`, () => ({
+    environment,
+    shiftMode,
+    returnKey,
+  }));
 }
 
 function createSheetList(
@@ -113,5 +118,6 @@ function createSheetList(
     sheet.page === 'settings'
       ? createSettingsRows(frame.width, settings, environment)
       : createLearnedWordRows(frame.width, learnedWords, sheet, environment);
-  return { id: `sheet-${sheet.page}`, frame, axis: 'vertical', isInteractive: true, items };
+  const id = `sheet-${sheet.page}-${sheet.wordPageIndex}`;
+  return { id, frame, axis: 'vertical', isInteractive: true, items };
 }

@@ -5,71 +5,98 @@ import { createRect } from '../layout/geometry';
 import type { Key } from '../layout/key';
 import type { Layout } from '../layout/layout';
 import type { Environment } from '../protocol/events';
-import type { NamedAction } from '../protocol/scene';
+import type { Action, NamedAction } from '../protocol/scene';
 import { SUGGESTION_SLOTS } from '../typing/suggestions';
 import { getKeyAction } from './key-elements';
 import { LABELS, localize } from './labels';
 import type { Element } from './theme';
 
-const getCachedSeparators = createCache<Layout, readonly Element[]>();
+/** The parts of the bar that do not depend on the suggestions. */
+interface BarTemplate {
+  readonly unavailableBar: readonly Element[];
+  readonly emptyBar: readonly Element[];
+  readonly slots: readonly Slot[];
+  readonly separators: readonly Element[];
+}
+
+interface Slot {
+  readonly key: Key;
+  /** The index into `Suggestions.items`. */
+  readonly rank: number;
+  readonly action: Action;
+  readonly customActions: readonly NamedAction[];
+}
+
+const getCachedTemplate = createCache<Layout, BarTemplate>();
 
 export function createSuggestionBar(
   layout: Layout,
   suggestions: Suggestions | null,
   environment: Environment,
-): Element[] {
-  const settingsAction = {
-    label: localize(LABELS.keyboardSettings, environment),
-    action: createAction('showSheet'),
-  };
-  const frame = { ...layout.barKeys[0].hitFrame, width: layout.surface.width };
-  if (suggestions === null) {
-    const label = localize(LABELS.suggestionsUnavailable, environment);
-    const accessibility = { role: 'text', label, customActions: [settingsAction] } as const;
-    return [{ id: 'bar-message', frame, style: 'message', label, accessibility }];
-  }
-  if (suggestions.items.length === 0) {
-    const { label, action } = settingsAction;
-    return [
+): readonly Element[] {
+  const template = getCachedTemplate(layout, environment, () =>
+    createTemplate(layout, environment),
+  );
+  if (suggestions === null) return template.unavailableBar;
+  if (suggestions.items.length === 0) return template.emptyBar;
+
+  const elements = template.slots
+    .filter(({ rank }) => rank < suggestions.items.length)
+    .map((slot) => createSlotElement(slot, suggestions));
+  // The marked suggestion's own fill separates the slots.
+  return suggestions.replacesOnFinish ? elements : elements.concat(template.separators);
+}
+
+function createTemplate({ barKeys, surface }: Layout, environment: Environment): BarTemplate {
+  const settingsLabel = localize(LABELS.keyboardSettings, environment);
+  const unavailableLabel = localize(LABELS.suggestionsUnavailable, environment);
+  const settingsAction = createAction('showSheet');
+  const customActions = [{ label: settingsLabel, action: settingsAction }];
+  const frame = { ...barKeys[0].hitFrame, width: surface.width };
+  return {
+    unavailableBar: [
+      {
+        id: 'bar-message',
+        frame,
+        style: 'message',
+        label: unavailableLabel,
+        accessibility: { role: 'text', label: unavailableLabel, customActions },
+      },
+    ],
+    emptyBar: [
       {
         id: 'bar-empty',
         frame,
         style: 'message',
-        action,
-        accessibility: { role: 'button', label },
+        action: settingsAction,
+        accessibility: { role: 'button', label: settingsLabel },
       },
-    ];
-  }
-
-  const slots = layout.barKeys.flatMap((key) => createSlot(key, suggestions, settingsAction));
-  // The marked suggestion's own fill separates the slots.
-  if (suggestions.replacesOnFinish) return slots;
-  return slots.concat(
-    getCachedSeparators(layout, '', () => layout.barKeys.slice(1).map(createSeparator)),
-  );
+    ],
+    slots: barKeys.map((key) => ({
+      key,
+      rank: SUGGESTION_SLOTS.indexOf(key.value),
+      action: getKeyAction(key),
+      customActions,
+    })),
+    separators: barKeys.slice(1).map(createSeparator),
+  };
 }
 
-function createSlot(key: Key, suggestions: Suggestions, settingsAction: NamedAction): Element[] {
-  const rank = SUGGESTION_SLOTS.indexOf(key.value);
-  if (rank >= suggestions.items.length) return [];
-  const { text, kind } = suggestions.items[rank];
-  const isMarked = suggestions.replacesOnFinish && rank === 0;
-  const isQuoted = suggestions.replacesOnFinish && kind === 'typed';
-  return [
-    {
-      id: key.id,
-      frame: key.frame,
-      style: isMarked ? 'markedSuggestion' : 'suggestion',
-      label: isQuoted ? `„${text}”` : text,
-      action: getKeyAction(key),
-      accessibility: {
-        role: 'button',
-        label: text,
-        isSelected: isMarked,
-        customActions: [settingsAction],
-      },
-    },
-  ];
+function createSlotElement(
+  { key, rank, action, customActions }: Slot,
+  { items, replacesOnFinish }: Suggestions,
+): Element {
+  const { text, kind } = items[rank];
+  const isMarked = replacesOnFinish && rank === 0;
+  const isQuoted = replacesOnFinish && kind === 'typed';
+  return {
+    id: key.id,
+    frame: key.frame,
+    style: isMarked ? 'markedSuggestion' : 'suggestion',
+    label: isQuoted ? `„${text}”` : text,
+    action,
+    accessibility: { role: 'button', label: text, isSelected: isMarked, customActions },
+  };
 }
 
 function createSeparator({ value, hitFrame }: Key): Element {

@@ -104,7 +104,8 @@ function createStyles(palette: Palette, metrics: Metrics) {
     selectedTab: { ...row, fill: palette.key, fontSize: 15, fontWeight: 'semibold', paddingX: 2 },
     doneButton: { ...plain, fontSize: 16, fontWeight: 'semibold' },
     row,
-    wordRow: { ...row, textAlign: 'left', paddingX: 14 },
+    // Centred, so that the word stays visible when a swipe reveals its delete button.
+    wordRow: { ...row, paddingX: 14 },
     rowTitle: { ...plain, fontSize: 16, textAlign: 'left' },
     rowNote: { ...note, textAlign: 'left' },
     footnote: { ...note, paddingX: 16, maxLines: 2 },

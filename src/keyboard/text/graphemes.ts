@@ -6,12 +6,6 @@ const WINDOW_LENGTH = 64;
 const SIMPLE_TEXT = /^[\n -\u02ff]*$/;
 const REGIONAL_INDICATOR = /^\ud83c[\udde6-\uddff]$/;
 const LOW_SURROGATE = /[\udc00-\udfff]/;
-// With the u flag, a surrogate pair is one code point and does not match.
-const LONE_SURROGATE = /[\ud800-\udfff]/u;
-
-export function hasLoneSurrogate(text: string): boolean {
-  return LONE_SURROGATE.test(text);
-}
 
 export function splitGraphemes(text: string): string[] {
   return SIMPLE_TEXT.test(text) ? text.split('') : Array.from(iterateGraphemes(text));

@@ -1,11 +1,9 @@
 import type { NearbyKey } from '../../contract/engine';
-import { normalizeLetters } from '../../romanian/letters';
 import { isJoiner, isLetter } from '../../romanian/words';
 import type { Command } from '../command';
 import { getNearbyKeys } from '../gestures/touch-model';
 import { getLayout } from '../layout/layout';
 import { getDefaultLayer, type KeyboardState, type StepContext } from '../state';
-import { hasLoneSurrogate } from '../text/graphemes';
 import { applyEdit, insertText } from '../text/text-edits';
 import { rollBackAddress } from './address-rollback';
 import { appendKeystroke } from './composition';
@@ -22,8 +20,8 @@ export function typeCharacter(
   { argument, point }: Command,
   context: StepContext,
 ): KeyboardState {
-  if (argument === '' || hasLoneSurrogate(argument)) return state;
-  const character = applyShift(normalizeLetters(argument), getShiftMode(state.shift));
+  if (argument === '') return state;
+  const character = applyShift(argument, getShiftMode(state.shift));
   const nearbyKeys = getNearbyKeys(getLayout(state), character.toLowerCase(), point);
   const nextState =
     replaceSuggestionSpace(state, character, context) ??

@@ -48,7 +48,7 @@ export function createLearnedWords(rows: readonly string[]): LearnedWords {
 }
 
 export function formatWordRow({ form, createdAt, lastUsed, count }: LearnedWord): string {
-  return formatRow(form, [Math.round(createdAt), Math.round(lastUsed), count]);
+  return [formatRow(form), Math.round(createdAt), Math.round(lastUsed), count].join('\t');
 }
 
 function parseWordRow(row: string): LearnedWord {
@@ -74,9 +74,9 @@ export function findWord(words: LearnedWords, form: string): LearnedWord | undef
   return row === undefined ? undefined : parseWordRow(row);
 }
 
-/** Returns the first `maxCount` learned words, in alphabetical order. */
-export function listLearnedForms({ learned }: LearnedWords, maxCount: number): string[] {
-  return Array.from(new Set(learned.slice(0, maxCount).map(getForm)));
+/** Returns the learned words from index `start` to before `end`, in alphabetical order. */
+export function listLearnedForms({ learned }: LearnedWords, start: number, end: number): string[] {
+  return Array.from(new Set(learned.slice(start, end).map(getForm)));
 }
 
 export function countWord(words: LearnedWords, form: string, time: number): LearnedWords {

@@ -1,8 +1,8 @@
 import { capitalize, getCasing } from '../../romanian/casing';
-import { normalizeLetters } from '../../romanian/letters';
 import { isAddress } from '../../romanian/literals';
 import { isWord } from '../../romanian/words';
 import type { LexiconEntry } from '../protocol/events';
+import { sanitizeText } from '../text/sanitize-text';
 import { createWordIndex, findRow, formatRow, type WordIndex } from './word-index';
 
 /** The phone's contact names and text replacements. They are kept in memory only. */
@@ -17,9 +17,9 @@ export const EMPTY_SYSTEM_LEXICON: SystemLexicon = { contactNames: [], expansion
 export function createSystemLexicon(entries: readonly LexiconEntry[]): SystemLexicon {
   const names: string[] = [];
   const expansions = new Map<string, string>();
-  for (const entry of entries) {
-    const shortcut = normalizeLetters(entry.userInput).toLowerCase();
-    const text = normalizeLetters(entry.documentText);
+  for (const { userInput, documentText } of entries) {
+    const text = sanitizeText(documentText);
+    const shortcut = (userInput === documentText ? text : sanitizeText(userInput)).toLowerCase();
     if (shortcut === text.toLowerCase()) {
       for (const form of text.split(' ').filter(isWord)) names.push(formatRow(form));
     } else if (shortcut !== '' && text !== '') {

@@ -12,12 +12,14 @@ const MAX_PRECEDING_FORMS = 3;
 const MAX_FOLLOWING_FORMS = 8;
 const SHARED_PREFIX_LENGTH = 2;
 
-export function formatRow(form: string, fields: readonly number[] = []): string {
-  return [foldWord(form), form, ...fields].join('\t');
+export function formatRow(form: string): string {
+  return `${foldWord(form)}\t${form}`;
 }
 
 export function getForm(row: string): string {
-  return row.split('\t', 2)[1];
+  const start = row.indexOf('\t') + 1;
+  const end = row.indexOf('\t', start);
+  return row.slice(start, end < 0 ? row.length : end);
 }
 
 export function createWordIndex(rows: readonly string[]): WordIndex {
@@ -56,10 +58,12 @@ export function findSimilarForms(index: WordIndex, text: string): string[] {
   const key = foldWord(text);
   const prefix = key.slice(0, SHARED_PREFIX_LENGTH);
   const position = findLowerBound(index, key);
-  return index
-    .slice(Math.max(0, position - MAX_PRECEDING_FORMS), position + MAX_FOLLOWING_FORMS)
-    .filter((row) => row.startsWith(prefix))
-    .map(getForm);
+  const end = Math.min(index.length, position + MAX_FOLLOWING_FORMS);
+  const forms: string[] = [];
+  for (let rowIndex = Math.max(0, position - MAX_PRECEDING_FORMS); rowIndex < end; rowIndex++) {
+    if (index[rowIndex].startsWith(prefix)) forms.push(getForm(index[rowIndex]));
+  }
+  return forms;
 }
 
 function findLowerBound(index: WordIndex, text: string): number {
