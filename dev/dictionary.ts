@@ -1,6 +1,6 @@
 import CRC32 from 'crc-32';
 
-import { parseManifest } from '../src/companion/privacy/manifest';
+import { parseManifest } from '../src/companion/manifest';
 import type { Services } from '../src/companion/services';
 import type { Engine } from '../src/contract/engine';
 import { openEngine } from '../src/engine';

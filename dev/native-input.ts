@@ -18,9 +18,8 @@ function suppressSyntheticClick(event: TouchEvent): void {
 /** The text field scrolls to text that is appended by code. */
 function revealTrailingCaret(): void {
   const field = document.activeElement;
-  if (field instanceof HTMLTextAreaElement && field.selectionStart === field.value.length) {
-    field.scrollTop = field.scrollHeight;
-  }
+  if (!(field instanceof HTMLTextAreaElement) || field.value === '') return;
+  if (field.selectionStart === field.value.length) field.scrollTop = field.scrollHeight;
 }
 
 function isTarget({ target }: Event, selector: string): boolean {

@@ -7,7 +7,7 @@ import type { Action, ListItem, NamedAction, Rect, SceneElement, Theme } from '.
 import { getAccessibilityProps } from './element-accessibility';
 import { getFrameStyle, getNativeStyles } from './element-styles';
 import { ElementContent } from './ElementContent';
-import { ElementView } from './ElementLayer';
+import { ElementView } from './ElementView';
 import type { InputHandler } from './input-handler';
 
 interface ListItemViewProps {

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import type { Language, LocalizedText } from '../../contract/language';
 import type { DictionaryManifest } from '../../contract/manifest';
+import { parseManifest } from '../manifest';
 import { useServices } from '../services';
 import { AppText } from '../ui/AppText';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/Row';
 import { useLanguage } from '../use-language';
-import { parseManifest } from './manifest';
 import { STRINGS } from './strings';
 
 interface Detail {

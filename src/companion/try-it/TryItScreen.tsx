@@ -6,7 +6,7 @@ import { ReinstallHint } from '../ReinstallHint';
 import { StorageNotice } from '../settings/StorageNotice';
 import { selectHasSaveFailed } from '../state/settings-slice';
 import { useAppDispatch, useAppSelector } from '../state/store';
-import { bufferChanged, selectFieldKind, selectIsGlobeHintVisible } from '../state/try-it-slice';
+import { bufferChanged, selectFieldKind, selectUnavailableEffect } from '../state/try-it-slice';
 import { TABS } from '../tabs';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Column';
@@ -26,7 +26,7 @@ export function TryItScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const host = useKeyboardHost();
   const fieldKind = useAppSelector(selectFieldKind);
-  const isGlobeHintVisible = useAppSelector(selectIsGlobeHintVisible);
+  const unavailableEffect = useAppSelector(selectUnavailableEffect);
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   const { isShort } = useWindowClass();
 
@@ -55,7 +55,9 @@ export function TryItScreen(): ReactNode {
           {!isShort && <FieldKindPicker surface="panel" />}
           {/* iOS uses a different native view for a secure field, so each kind mounts its own. */}
           <TextField key={fieldKind} onInput={host.sendInput} />
-          {isGlobeHintVisible && <AppText variant="note">{STRINGS.globeHint[language]}</AppText>}
+          {unavailableEffect !== null && (
+            <AppText variant="note">{STRINGS[unavailableEffect][language]}</AppText>
+          )}
           <ReinstallHint />
         </Column>
       </ScrollView>

@@ -12,8 +12,8 @@ export const FIELDS: Readonly<Record<FieldKind, FieldDefinition>> = {
   text: {
     label: { en: 'Text', ro: 'Text' },
     placeholder: {
-      en: 'Type plain letters, such as:\ncred ca maine ajung in bucuresti',
-      ro: 'Scrie fără diacritice, de exemplu:\ncred ca maine ajung in bucuresti',
+      en: 'Type plain letters: “cred ca maine ajung in bucuresti”',
+      ro: 'Scrie fără diacritice: „cred ca maine ajung in bucuresti”',
     },
     traits: {
       kind: 'text',

@@ -17,9 +17,9 @@ import { changeSettings, selectSettings } from '../state/settings-slice';
 import type { AppStore } from '../state/store';
 import {
   bufferChanged,
-  globeKeyPressed,
   selectBuffer,
   selectFieldKind,
+  unavailableEffectRequested,
 } from '../state/try-it-slice';
 
 export interface KeyboardHost {
@@ -63,16 +63,15 @@ export function createKeyboardHost(
       case 'settingsChanged':
         return adoptSettings(effect.settings);
       case 'switchKeyboard':
-        return void store.dispatch(globeKeyPressed());
+      case 'dismissKeyboard':
+        store.dispatch(unavailableEffectRequested(effect.type));
+        return;
       case 'playSound':
         return services.playSound(effect.sound);
       case 'playHaptic':
         return services.playHaptic();
       case 'announce':
         return AccessibilityInfo.announceForAccessibility(effect.text);
-      case 'dismissKeyboard':
-        // The keyboard is the point of this screen, so it stays.
-        return;
       case 'save':
         // Learned words and recent emoji derive from Try It's text, which is never saved.
         return;

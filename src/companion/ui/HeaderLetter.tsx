@@ -17,7 +17,7 @@ interface HeaderLetterProps {
 export function HeaderLetter({ letter, isLarge }: HeaderLetterProps): ReactNode {
   const colors = useColors();
   const size = isLarge ? LARGE_SIZE : MIN_TOUCH_SIZE;
-  const baseline = LETTERS_WITH_COMMA.includes(letter) ? 161 : 208;
+  const baseline = LETTERS_WITH_COMMA.includes(letter) ? 156 : 208;
   return (
     <Svg aria-hidden width={size} height={2 * size} viewBox="0 0 100 200" style={styles.corner}>
       <Text

@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import type { DictionaryManifest } from '../../contract/manifest';
+import type { DictionaryManifest } from '../contract/manifest';
 
 const manifestSchema = type('string.json.parse').to({
   version: 'string > 0',
