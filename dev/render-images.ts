@@ -9,6 +9,7 @@ import { AppDriver } from './automation/app-driver';
 import { runWithPreview } from './automation/preview-server';
 
 const ICON_SIZE = 1024;
+const SCREEN = { viewport: { width: 392, height: 672 }, deviceScaleFactor: 1.5 };
 
 interface Screenshot {
   readonly name: string;
@@ -20,7 +21,7 @@ const SCREENSHOTS: readonly Screenshot[] = [
   {
     name: 'try-it',
     options: { colorScheme: 'light' },
-    prepareScreen: (app) => app.typeText('cred ca maine ajung in bucuresti. iti multumesc'),
+    prepareScreen: (app) => app.typeText('cred ca maine ajung in bucuresti. iti multu'),
   },
   {
     name: 'emoji',
@@ -46,7 +47,7 @@ async function renderIcon(browser: Browser): Promise<void> {
 
 async function renderScreenshots(browser: Browser, baseURL: string): Promise<void> {
   for (const { name, options, prepareScreen } of SCREENSHOTS) {
-    const app = await AppDriver.create(browser, { baseURL, deviceScaleFactor: 1.5, ...options });
+    const app = await AppDriver.create(browser, { baseURL, ...SCREEN, ...options });
     await app.openTryIt();
     await prepareScreen(app);
     // Lets the pressed state of the last control fade.
