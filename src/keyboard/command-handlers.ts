@@ -73,7 +73,9 @@ export function runCommand(
   const handlers = state.panel?.type === 'search' ? SEARCH_HANDLERS : HANDLERS;
   let nextState = command.name === 'deleteCharacter' ? state : invalidateUndo(state);
   if (nextState.pendingColumn !== null) nextState = { ...nextState, pendingColumn: null };
-  return handlers[command.name](nextState, command, context);
+  nextState = handlers[command.name](nextState, command, context);
+  // A finger that is still down holds a key of the previous panel.
+  return nextState.panel?.type === state.panel?.type ? nextState : { ...nextState, gesture: null };
 }
 
 function showLayer(state: KeyboardState, { argument }: Command): KeyboardState {

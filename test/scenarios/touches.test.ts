@@ -177,3 +177,13 @@ it('a physical keyboard types through the same rules', () => {
   for (const key of 'maine si \b\n\u015f') simulator.sendEvent({ type: 'hardwareKey', key });
   expect(simulator.text).toBe('mâine si\n\u0219');
 });
+
+it('drops a press when its panel closes under the finger', () => {
+  const { simulator, typist } = startScenario();
+  simulator.sendEvent({ type: 'action', action: 'startSearch:' });
+  const touch = { id: 1, ...typist.locateElement('key-a') };
+  simulator.sendEvent({ type: 'touchDown', ...touch });
+  simulator.sendEvent({ type: 'action', action: 'closePanel:' });
+  simulator.sendEvent({ type: 'touchUp', ...touch });
+  expect(simulator.text).toBe('');
+});

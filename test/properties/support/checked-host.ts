@@ -28,7 +28,7 @@ const KEY_NAMES = new Map([
 
 let eventCount = 0;
 afterAll(() => {
-  if (SCALE > 1) console.info(`Checked ${eventCount} events.`);
+  if (SCALE > 1 && eventCount > 0) console.info(`Checked ${eventCount} events.`);
 });
 
 /** Hosts the keyboard on the real engine, and asserts the invariants after every event. */

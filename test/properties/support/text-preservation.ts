@@ -5,6 +5,8 @@ import { getWordKey } from '../../../src/romanian/word-key';
 import { getTrailingWord, getWordContinuation } from '../../../src/romanian/words';
 import { SYMBOL_SHORTCUT } from './host-arbitraries';
 
+const EDITING_EVENTS = ['touchDown', 'touchUp', 'wake', 'action', 'hardwareKey'];
+
 /** The text before the words that a correction may rewrite. */
 interface ProtectedPrefix {
   readonly fixedText: string;
@@ -24,6 +26,7 @@ export class TextPreservationChecker {
   ): void {
     const editedText = joinBuffer(editedBuffer);
     if (editedText === joinBuffer(buffer)) return;
+    assert(EDITING_EVENTS.includes(event.type), `${event.type} changed the text.`);
 
     const isDeleting = isDeletion(event, output);
     const prefix = isDeleting
