@@ -61,7 +61,7 @@ const event = fc
           fc.record({ userInput: fc.oneof(fc.constant('a'), text), documentText: text }),
         ),
       }),
-      fc.constant({ type: 'hardwareKey', key: 'a' }),
+      fc.constantFrom({ type: 'hardwareKey', key: 'a' }, { type: 'hide' }),
     ),
     fc.record({
       time: number,

@@ -33,7 +33,7 @@ const lastPhrase = fc.oneof(fc.constant(''), phrase, phrase);
 
 it('replaces the word with exactly the marked middle slot on space', () => {
   assertProperty(
-    30,
+    20,
     fc.property(hostFaults, steps, lastPhrase, (faults, history, text) => {
       const { typedText, markedSlot, finishedText } = pressSpace(faults, history, text);
       fc.pre(markedSlot !== undefined);

@@ -13,7 +13,9 @@ const passwordFocus = focusStep.map((step): Step => ({
   field: { ...TEXT_FIELD, kind: 'password' },
 }));
 const textFocus = focusStep.map((step): Step => ({ ...step, field: TEXT_FIELD }));
-const stepsInOneField = steps.map((history) => history.filter(({ kind }) => kind !== 'focus'));
+const stepsInOneField = steps.map((history) =>
+  history.filter(({ kind }) => kind !== 'focus' && kind !== 'reopen'),
+);
 
 it('suggests and announces nothing in a password field', () => {
   assertProperty(

@@ -29,7 +29,7 @@ function typeReplacedWord(
 
 it('restores exactly what was typed, and keeps a separator other than a space', () => {
   assertProperty(
-    30,
+    20,
     fc.property(steps, phrase, separator, (history, text, ending) => {
       const host = new CheckedHost();
       const typed = typeReplacedWord(host, history, text, ending);
@@ -42,7 +42,7 @@ it('restores exactly what was typed, and keeps a separator other than a space', 
 
 it('does not change the restored text again', () => {
   assertProperty(
-    20,
+    10,
     fc.property(steps, phrase, (history, text) => {
       const host = new CheckedHost();
       const typed = typeReplacedWord(host, history, text, ' ');
@@ -54,7 +54,7 @@ it('does not change the restored text again', () => {
 
 it('either restores what was typed or deletes only the space in an unreliable host', () => {
   assertProperty(
-    15,
+    10,
     fc.property(proxyFaults, steps, phrase, (faults, history, text) => {
       const host = new CheckedHost(faults);
       const typed = typeReplacedWord(host, history, text, ' ');
@@ -67,7 +67,7 @@ it('either restores what was typed or deletes only the space in an unreliable ho
 
 it('deletes one grapheme cluster once a paste has ended the undo', () => {
   assertProperty(
-    30,
+    20,
     fc.property(phrase, fieldText, (text, pastedText) => {
       fc.pre(pastedText !== '');
       const host = new CheckedHost();

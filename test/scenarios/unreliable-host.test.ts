@@ -158,6 +158,13 @@ it('drops its suggestions when Send empties the field', () => {
   );
 });
 
+it('starts a new word after a Send that looked like lag', () => {
+  const { simulator, typist } = typeScenario('k');
+  simulator.replaceBuffer(EMPTY_TEXT_BUFFER);
+  typist.typeText('si ');
+  expect(simulator.text).toBe('și ');
+});
+
 it('notices a Send that looked like lag', () => {
   const { simulator } = typeScenario('K', { field: { capitalization: 'sentences' } });
   simulator.replaceBuffer(EMPTY_TEXT_BUFFER);

@@ -32,14 +32,13 @@ export function reconcileSnapshot(
     // A letter typed and deleted leaves the same text, so the host may yet report the letter.
     return pastIndex < 0 ? confirmText(text, before, time) : { ...text, before };
   }
-  if (pastIndex >= 0) return recordLag(text, pastIndex);
+  // A reported return to earlier text may also be the app's doing, such as a quick Send.
+  if (pastIndex >= 0)
+    return recordLag(isChangeReported ? requireVerification(text) : text, pastIndex);
 
   // A nil context during typing says nothing, and the history is still needed to recognize lag.
   const isNil = reported.before === '' && snapshot.hasText && !reported.hasSelection;
-  if (isNil && !isChangeReported && time < text.lagEndsAt) {
-    const verification = text.verification === 'verified' ? 'awaitsInsertion' : text.verification;
-    return { ...text, verification, verifyAt: text.lagEndsAt };
-  }
+  if (isNil && !isChangeReported && time < text.lagEndsAt) return requireVerification(text);
 
   // More text at the start is a paste, unless it only refills a context or the snapshot's window.
   const isRefill = !isChangeReported || reported.before.length >= MAX_SNAPSHOT_LENGTH - 1;
@@ -60,6 +59,11 @@ export function adoptSnapshot(
     lagEndsAt: text.lagEndsAt,
     verifyAt: verification === 'verified' ? null : text.lagEndsAt,
   };
+}
+
+function requireVerification(text: ShadowText): ShadowText {
+  const verification = text.verification === 'verified' ? 'awaitsInsertion' : text.verification;
+  return { ...text, verification, verifyAt: text.lagEndsAt };
 }
 
 function selectVerification(

@@ -35,7 +35,7 @@ const hostEdit: fc.Arbitrary<HostEdit> = fc.oneof(
 );
 
 export const hostInput: fc.Arbitrary<KeyboardInput> = fc.oneof(
-  fc.record({ type: fc.constantFrom('textChanged', 'wake', 'hide') }),
+  fc.record({ type: fc.constantFrom('textChanged', 'wake') }),
   fc.record({ type: fc.constant('environment'), environment }),
   fc.record({ type: fc.constant('settings'), settings }),
   fc.record({ type: fc.constant('lexicon'), entries: lexiconEntries }),
@@ -117,6 +117,7 @@ const step = fc.oneof(
   { weight: 2, arbitrary: fc.record({ kind: fc.constant('activate'), actionIndex: fc.nat(90) }) },
   { weight: 2, arbitrary: fc.record({ kind: fc.constant('send'), input: hostInput }) },
   { weight: 1, arbitrary: focusStep },
+  { weight: 1, arbitrary: fc.constant<Step>({ kind: 'reopen' }) },
 );
 
 function createSteps(singleStep: fc.Arbitrary<Step>): fc.Arbitrary<Step[]> {

@@ -8,7 +8,7 @@ import {
   type TextBuffer,
   type TouchInput,
 } from '../../../src/keyboard';
-import { findElement, getListElements, type Offset } from '../../../tools/simulator';
+import { findElement, getListElements, TEXT_FIELD, type Offset } from '../../../tools/simulator';
 import type { CheckedHost } from './checked-host';
 
 /** One thing that the user or the host does. Every step is valid in every state. */
@@ -27,6 +27,7 @@ export type Step =
       before: string;
       after: string;
     }
+  | { kind: 'reopen' }
   | { kind: 'send'; input: KeyboardInput };
 
 /** `distance` and `length` count grapheme clusters back from the end of the text. */
@@ -39,6 +40,7 @@ type StepOfKind<Kind> = Extract<Step, { kind: Kind }>;
 
 // A person needs at least this long to get from the text or the Send button to a key.
 const REACTION_TIME_MS = 150;
+const HIDDEN_DURATION_MS = 1000;
 const MAX_CALLBACK_LAG_MS = 50;
 
 export function runSteps(host: CheckedHost, steps: readonly Step[]): void {
@@ -62,6 +64,8 @@ function runStep(host: CheckedHost, step: Step): void {
       return editField(host, step);
     case 'focus':
       return focusField(host, step);
+    case 'reopen':
+      return reopenKeyboard(host);
     case 'send':
       return host.simulator.sendEvent(step.input);
   }
@@ -105,6 +109,12 @@ function focusField(host: CheckedHost, { type, field, before, after }: StepOfKin
   host.proxy.clearHistory();
   replaceBuffer(host, { before, selected: '', after });
   host.simulator.sendEvent({ type, field });
+}
+
+function reopenKeyboard({ simulator }: CheckedHost): void {
+  simulator.sendEvent({ type: 'hide' });
+  simulator.advanceTime(HIDDEN_DURATION_MS);
+  simulator.sendEvent({ type: 'focus', field: TEXT_FIELD });
 }
 
 function replaceBuffer({ simulator, proxy }: CheckedHost, buffer: TextBuffer): void {
