@@ -5,20 +5,21 @@ import { findPrefixMatches, type PrefixMatch } from './candidates/prefix-search'
 import { findSpaceSlipCandidates } from './candidates/space-slips';
 import { findTypedSpellings } from './candidates/spellings';
 import { findTypoCandidates } from './candidates/typos';
-import { NO_ENTRY, type Word } from './dictionary/lexicon';
+import type { UserWords } from './candidates/user-words';
+import { NO_ENTRY } from './dictionary/lexicon';
 import { getUnknownWordProbability, selectConfidentCorrection } from './ranking/autocorrection';
 import { rankCandidates, rerankCandidates, type RankedCandidate } from './ranking/rank-candidates';
 import { spellCandidate } from './ranking/spell-candidate';
 import { rankSpellings, type ScoredSpelling, type SpellingQuery } from './ranking/spelling-choice';
-import { needsOnlyDiacritics } from './typed-word';
+import { keepsTypedCapitals, needsOnlyDiacritics } from './typed-word';
 import { P } from './tuning';
 
-/** Letters that spell a word are reread only where a touch was about as close to another key. */
+/** A single letter, or letters that spell a word, are corrected only for a touch near a border. */
 const MIN_BORDER_TOUCH_LIKELIHOOD = P('border', 0.03);
 
 const OWN_RATIO = P('own', 20);
 export interface InterpretationRequest extends SpellingQuery {
-  readonly userWords: readonly Word[];
+  readonly userWords: UserWords;
   readonly restoresDiacritics: boolean;
   readonly correctsTypos: boolean;
 }
@@ -33,7 +34,7 @@ export class Interpretation {
   constructor(readonly request: InterpretationRequest) {
     const { context, typed, userWords } = request;
     this.spellings = rankSpellings(
-      findTypedSpellings(context.model.lexicon, typed, userWords),
+      findTypedSpellings(context.model.lexicon, typed, userWords.spellings),
       request,
     );
   }
@@ -85,7 +86,7 @@ export class Interpretation {
   private findCorrection(): Candidate | undefined {
     const { context, typed, userWords } = this.request;
     const knownSpellings = this.spellings.filter(({ word }) =>
-      word.entry === NO_ENTRY ? userWords.includes(word) : !word.isForeign,
+      word.entry === NO_ENTRY ? userWords.spellings.includes(word) : !word.isForeign,
     );
     if (knownSpellings.some(({ text }) => text === typed.text)) return undefined;
 
@@ -99,16 +100,14 @@ export class Interpretation {
     const lacksOnlyDiacritics = knownSpellings.some(({ word }) =>
       needsOnlyDiacritics(typed, word.form),
     );
-    const minLikelihood = lacksOnlyDiacritics ? MIN_BORDER_TOUCH_LIKELIHOOD : 0;
+    const minLikelihood =
+      lacksOnlyDiacritics || typed.key.length === 1 ? MIN_BORDER_TOUCH_LIKELIHOOD : 0;
     return correction && correction.likelihood >= minLikelihood ? correction : undefined;
   }
 
   private findRestoredText(): string {
     const { typed } = this.request;
-    // Mixed case is deliberate, so only a word with the very same capitals may replace it.
-    const best = this.spellings.find(
-      ({ text }) => typed.casing !== 'mixed' || stripDiacritics(text) === typed.text,
-    );
+    const best = this.spellings.find(({ text }) => keepsTypedCapitals(typed, text));
     if (!best) return typed.text;
     const addsHyphenOrCapital = stripDiacritics(best.text) !== typed.text;
     return addsHyphenOrCapital && this.getExactProbability() < this.getUnknownProbability()

@@ -13,8 +13,8 @@ export function isLearnable(lexicon: Lexicon, text: string): boolean {
   return !lexicon
     .findSpellings(getWordKey(text))
     .some(
-      ({ form, frequency }) =>
-        form.toLowerCase() === lowerCaseText ||
+      ({ lowerCaseForm, frequency }) =>
+        lowerCaseForm === lowerCaseText ||
         (!hasDiacritic(text) && frequency >= COMMON_WORD_FREQUENCY),
     );
 }

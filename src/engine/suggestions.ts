@@ -36,7 +36,12 @@ export function listSuggestions(
   const spellings = listSpellingCandidates(interpretation);
   const completions = rankCandidates(
     context,
-    findCompletionCandidates(context, typed, interpretation.getPrefixMatches(), userWords),
+    findCompletionCandidates(
+      context,
+      typed,
+      interpretation.getPrefixMatches(),
+      userWords.completions,
+    ),
     typed,
   );
   const alternatives = [...completions, ...interpretation.getCorrections()].sort(

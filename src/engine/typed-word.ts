@@ -49,6 +49,14 @@ export function keepsTypedDiacritics(typed: TypedWord, form: string): boolean {
   );
 }
 
+/** Capitals are added only to a word that was typed without any: "Nasa" never becomes "NASA". */
+export function keepsTypedCapitals(typed: TypedWord, text: string): boolean {
+  return (
+    typed.casing === 'lower' ||
+    stripDiacritics(text).replaceAll('-', '') === typed.text.replaceAll('-', '')
+  );
+}
+
 /** Whether adding diacritics alone turns the typed word into `form`. */
 export function needsOnlyDiacritics(typed: TypedWord, form: string): boolean {
   const bareForm = stripDiacritics(form);

@@ -2,7 +2,7 @@ import type { Edit } from '../contract/edit';
 import type { Suggestion, Token, TypingContext } from '../contract/engine';
 import { normalizeLetters } from '../romanian/letters';
 import { tokenize } from '../romanian/tokenizer';
-import { createUnlistedWord } from './dictionary/lexicon';
+import { matchUserWords } from './candidates/user-words';
 import { Interpretation } from './interpretation';
 import { memoize } from './memoize';
 import type { LanguageModel } from './model/language-model';
@@ -14,7 +14,7 @@ import { P } from './tuning';
 
 /** Replaces REPLACEMENT_MARGIN for people who type their own diacritics, and inside English. */
 const WIDE_REPLACEMENT_MARGIN = P('wide', 14);
-const USER_WORD_FREQUENCY = 2e-4;
+
 const CONTEXT_CACHE_CAPACITY = 8;
 
 export interface WordDecision {
@@ -42,7 +42,7 @@ export class WordDecoder {
       nearbyKeys: token.nearbyKeys,
     });
     if (!typed) return undefined;
-    const userWords = typing.userWords.map((form) => createUnlistedWord(form, USER_WORD_FREQUENCY));
+    const userWords = matchUserWords(typing.userWords, typed);
     const decideAfter = (precedingText: string): WordDecision => {
       const context = this.getContext(precedingText);
       const interpretation = new Interpretation({

@@ -15,17 +15,31 @@ const PRONOUN_PAIRS = [
   ...['mi', 'ți', 'și', 'i', 'ne', 'v', 'le'].map((dative) => `${dative}-o`),
 ];
 const PRONOUNS = ['mă', 'te', 'se', 'ne', 'vă', 'l', 'o', 'i', 'le', 'mi', 'ți', 'și'];
-const INVERTED_CONDITIONALS = [
-  'ar',
-  'aș',
-  'ai',
-  'te-ar',
-  'te-aș',
-  'l-ar',
-  'i-ar',
-  'ți-ar',
-  'ți-aș',
-  's-ar',
+
+/** They follow an infinitive: "fire-ar", "mânca-ți-aș". */
+export const INVERTED_CONDITIONALS: readonly string[] = [
+  '',
+  'm-',
+  'te-',
+  's-',
+  'l-',
+  'i-',
+  'mi-',
+  'ți-',
+  'v-',
+].flatMap((pronoun) => ['aș', 'ai', 'ar'].map((auxiliary) => pronoun + auxiliary));
+
+/** They follow a kinship noun that has no article: "soacră-mea". */
+export const POSSESSIVES: readonly string[] = [
+  'mea',
+  'ta',
+  'sa',
+  'meu',
+  'miu',
+  'tău',
+  'tu',
+  'său',
+  'su',
 ];
 
 /** Pronouns and auxiliaries that follow their host: "dă-mi-l", "fire-ar". */

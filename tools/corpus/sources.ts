@@ -4,7 +4,7 @@ import { InputError } from '../command';
 import { PROJECT_CORPUS_PATH } from '../paths';
 import { readRows } from './read-rows';
 
-export const SOURCE_GROUPS = ['talk', 'prose'] as const;
+const SOURCE_GROUPS = ['talk', 'prose'] as const;
 export type SourceGroup = (typeof SOURCE_GROUPS)[number];
 
 export interface Source {

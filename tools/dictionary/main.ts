@@ -22,6 +22,7 @@ const INPUT_PATHS = [
   'src/romanian',
   'tools/corpus',
   'tools/dictionary',
+  'tools/english-words.ts',
   'tools/hunspell',
   'tools/statistics',
 ];

@@ -1,6 +1,6 @@
 import { isEncodableForm } from '../../src/engine/dictionary/entry';
 import { tokenize } from '../../src/romanian/tokenizer';
-import { SOURCE_GROUPS, type SourceGroup } from '../corpus/sources';
+import { COUNT_GROUPS, type CountGroup } from '../statistics/count-groups';
 import type { CorpusCounts } from '../statistics/count-files';
 import { countNgrams } from '../statistics/ngram-counter';
 import type { NgramCounts } from '../statistics/ngram-counts';
@@ -12,10 +12,11 @@ import { UnigramModel } from './unigram-model';
 import type { WordLists } from './word-lists';
 import { P } from '../../src/engine/tuning';
 
-const GROUP_WEIGHTS: Readonly<Record<SourceGroup | 'messages', GroupWeights>> = {
-  messages: { share: P('sm', 0.3), contextWeight: P('wm', 12), predictsNames: true },
-  talk: { share: P('st', 0.25), contextWeight: P('wt', 5), predictsNames: false },
-  prose: { share: P('sp', 0.45), contextWeight: 1, predictsNames: true },
+const GROUP_WEIGHTS: Readonly<Record<CountGroup | 'messages', GroupWeights>> = {
+  messages: { share: P('sm', 0.25), contextWeight: P('wm', 4.5), predictsNames: true },
+  humanTalk: { share: P('st', 0.2), contextWeight: P('wt', 8), predictsNames: false },
+  machineTalk: { share: P('sx', 0.12), contextWeight: P('wx', 3), predictsNames: false },
+  prose: { share: P('sp', 0.43), contextWeight: 1, predictsNames: true },
 };
 const MAX_UNSEEN_FORM_COUNT = P('unseen', 60_000);
 
@@ -46,7 +47,7 @@ export async function trainWordModel({
   const vocabulary = new Vocabulary(corpusCounts.words);
   const groups = [
     new TextGroup(await countMessages(messages, vocabulary), 0, GROUP_WEIGHTS.messages),
-    ...SOURCE_GROUPS.map(
+    ...COUNT_GROUPS.map(
       (name, column) => new TextGroup(corpusCounts.ngrams, column, GROUP_WEIGHTS[name]),
     ),
   ].filter((group) => group.tokenCount > 0);

@@ -1,13 +1,18 @@
 import { sum } from '../collections';
-import { SOURCE_GROUPS, type Source, type SourceGroup } from '../corpus/sources';
+import type { Source } from '../corpus/sources';
 import type { CorpusCounts } from './count-files';
+import { COUNT_GROUPS, getCountGroup, type CountGroup } from './count-groups';
 import { countNgrams } from './ngram-counter';
 import { readTokens } from './read-tokens';
 import { selectWords } from './select-words';
 import { Vocabulary } from './vocabulary';
 import { WordCounter } from './word-counter';
 
-const GROUP_PRIORITIES: Readonly<Record<SourceGroup, number>> = { talk: 10, prose: 1 };
+const GROUP_PRIORITIES: Readonly<Record<CountGroup, number>> = {
+  humanTalk: 20,
+  machineTalk: 5,
+  prose: 1,
+};
 const MIN_BIGRAM_PRIORITY = 2;
 /** A trigram of a single sentence is never kept, so that no sentence can be reconstructed. */
 const MIN_TRIGRAM_COUNT = 2;
@@ -37,12 +42,12 @@ export async function countCorpus(
       readTokens(
         sources,
         (tokens, source) =>
-          onSentence(vocabulary.encodeTokens(tokens), SOURCE_GROUPS.indexOf(source.group)),
+          onSentence(vocabulary.encodeTokens(tokens), COUNT_GROUPS.indexOf(getCountGroup(source))),
         onRead,
       ),
     {
       vocabularySize: vocabulary.forms.length,
-      groupPriorities: SOURCE_GROUPS.map((group) => GROUP_PRIORITIES[group]),
+      groupPriorities: COUNT_GROUPS.map((group) => GROUP_PRIORITIES[group]),
       minBigramPriority: MIN_BIGRAM_PRIORITY,
       minTrigramCount: MIN_TRIGRAM_COUNT,
     },

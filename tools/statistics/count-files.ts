@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { SOURCE_GROUPS } from '../corpus/sources';
+import { COUNT_GROUPS } from './count-groups';
 import type { NgramCounts } from './ngram-counts';
 
 /*
@@ -14,7 +14,7 @@ const NGRAMS_FILE_NAME = 'ngrams.bin.gz';
 
 export interface CorpusCounts {
   readonly words: readonly string[];
-  /** The groups are SOURCE_GROUPS. */
+  /** The groups are COUNT_GROUPS. */
   readonly ngrams: NgramCounts;
 }
 
@@ -46,7 +46,7 @@ export function readCountFiles(directory: string): CorpusCounts {
   let offset = 3;
   const readColumns = (
     rowCount: number,
-    columnCount: number = SOURCE_GROUPS.length,
+    columnCount: number = COUNT_GROUPS.length,
   ): Uint32Array[] =>
     Array.from({ length: columnCount }, () => {
       offset += rowCount;

@@ -3,6 +3,7 @@ import { isCliticCompound } from '../../src/romanian/clitics';
 import { stripDiacritics } from '../../src/romanian/letters';
 import { getWordKey } from '../../src/romanian/word-key';
 import { groupBy, sum } from '../collections';
+import { readEnglishWords } from '../english-words';
 import type { WordCount } from './word-counter';
 
 const MAX_WORD_COUNT = 400_000;
@@ -19,6 +20,7 @@ const MISSPELLING_FREQUENCY_RATIO = 30;
 /** The share of capitalized uses that makes a name of a word listed in lower case only. */
 const MIN_UNLISTED_NAME_SHARE = 0.9;
 const MIN_LISTED_NAME_SHARE = 0.1;
+const ENGLISH_WORDS = readEnglishWords();
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 type Spelling = readonly [form: string, count: WordCount];
@@ -86,7 +88,10 @@ function selectCaseVariants(
   const nameShare = nameCount.inner / (innerTotal + 1);
   if (!listedForms.has(lowerCaseForm)) {
     const lowerCaseCount = variants.find(([form]) => form === lowerCaseForm)?.[1].total ?? 0;
-    const isName = listedForms.has(nameForm) || nameCount.inner > 2 * lowerCaseCount;
+    // English words are capitalized in the titles and brands of the press, but not in messages.
+    const isUsuallyCapitalized =
+      nameCount.inner > 2 * lowerCaseCount && !ENGLISH_WORDS.has(lowerCaseForm);
+    const isName = listedForms.has(nameForm) || isUsuallyCapitalized;
     return [[isName ? nameForm : lowerCaseForm, total]];
   }
   const minShare = listedForms.has(nameForm) ? MIN_LISTED_NAME_SHARE : MIN_UNLISTED_NAME_SHARE;

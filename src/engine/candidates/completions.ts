@@ -1,4 +1,3 @@
-import { getWordKey } from '../../romanian/word-key';
 import type { Word } from '../dictionary/lexicon';
 import type { EntryRange } from '../dictionary/word-graph';
 import type { SentenceContext } from '../model/sentence-context';
@@ -7,10 +6,12 @@ import type { Candidate } from './candidate';
 import type { PrefixMatch } from './prefix-search';
 import { P } from '../tuning';
 
-const COMPLETION_COUNT = P('nComp', 7);
-const PREDICTION_COUNT = P('nPred', 12);
+const COMPLETION_COUNT = P('nComp', 6);
+const PREDICTION_COUNT = P('nPred', 8);
 /** The lexicon is ordered by plain letters, so typed marks filter a wider selection. */
 const MARKED_PREFIX_COMPLETION_COUNT = 32;
+/** A bound from the start lets the search skip nearly all blocks of a long list. */
+const MIN_PREDICTION_PROBABILITY = P('minPred', 2e-3);
 const MAX_UNSEEN_COMPLETION_COUNT = 12;
 
 interface RankedEntry {
@@ -40,14 +41,12 @@ export function findCompletionCandidates(
     best = selectBest([...best, ...estimateEntries(context, entries, likelihood, distance)], count);
   }
 
-  const userCompletions = userWords
-    .filter((word) => getWordKey(word.form).slice(0, -1).startsWith(typed.key))
-    .map((word): Candidate => ({
-      kind: 'completion',
-      spellings: [word],
-      likelihood: 1,
-      distance: 0,
-    }));
+  const userCompletions = userWords.map((word): Candidate => ({
+    kind: 'completion',
+    spellings: [word],
+    likelihood: 1,
+    distance: 0,
+  }));
   return [...createCandidates(context, 'completion', best), ...userCompletions].filter(
     ({ spellings }) => keepsTypedHyphens(typed, spellings[0].form),
   );
@@ -57,7 +56,7 @@ export function findPredictionCandidates(context: SentenceContext): Candidate[] 
   const entries = context.ngrams.findLikelyEntries(
     context.model.lexicon.graph.root,
     PREDICTION_COUNT,
-    0,
+    MIN_PREDICTION_PROBABILITY,
   );
   return createCandidates(
     context,

@@ -1,4 +1,3 @@
-import { getWordKey } from '../../romanian/word-key';
 import type { Lexicon, Word } from '../dictionary/lexicon';
 import { keepsTypedHyphens, type TypedWord } from '../typed-word';
 import { findUnhyphenatedCompounds, restoreTypedCompound } from './compounds';
@@ -7,12 +6,12 @@ import { findUnhyphenatedCompounds, restoreTypedCompound } from './compounds';
 export function findTypedSpellings(
   lexicon: Lexicon,
   typed: TypedWord,
-  userWords: readonly Word[],
+  userSpellings: readonly Word[],
 ): Word[] {
   if (typed.text.endsWith('-')) return [];
   const spellings = lexicon
     .findSpellings(typed.key)
-    .concat(userWords.filter((word) => getWordKey(word.form) === typed.key))
+    .concat(userSpellings)
     .filter((word) => keepsTypedHyphens(typed, word.form));
   if (spellings.length > 0) return spellings;
   return typed.text.includes('-')

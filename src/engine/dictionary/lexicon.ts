@@ -12,6 +12,7 @@ export interface Word {
   readonly entry: number;
   /** With its diacritics, hyphens and capitals. */
   readonly form: string;
+  readonly lowerCaseForm: string;
   /** The share of running text. */
   readonly frequency: number;
   readonly isProperNoun: boolean;
@@ -27,11 +28,13 @@ export function createUnlistedWord(form: string, frequency: number): Word {
 }
 
 function createWord(entry: number, form: string, frequency: number, flags: number): Word {
+  const lowerCaseForm = form.toLowerCase();
   return {
     entry,
     form,
+    lowerCaseForm,
     frequency,
-    isProperNoun: form !== form.toLowerCase(),
+    isProperNoun: form !== lowerCaseForm,
     isOffensive: (flags & WordFlag.offensive) !== 0,
     isForeign: (flags & WordFlag.foreign) !== 0,
   };
@@ -70,7 +73,7 @@ export class Lexicon {
     let bestWord: Word | undefined;
     for (const word of this.findSpellings(getWordKey(token))) {
       if (word.form === token && !isSentenceInitial) return word.entry;
-      if (word.form.toLowerCase() === lowerCaseToken && word.frequency > (bestWord?.frequency ?? 0))
+      if (word.lowerCaseForm === lowerCaseToken && word.frequency > (bestWord?.frequency ?? 0))
         bestWord = word;
     }
     return bestWord?.entry ?? this.entryCount + MARKERS.length;

@@ -121,15 +121,9 @@ export class NgramTable {
   }
 
   sumProbabilities(start: number, end: number): number {
-    if (end - start <= BLOCK_LENGTH) return this.sumRows(start, end);
-    const sums = this.arrays.blockPrefixSums;
-    const startBlock = (start >> BLOCK_BITS) + 1;
-    const endBlock = end >> BLOCK_BITS;
-    return (
-      this.sumRows(start, startBlock << BLOCK_BITS) +
-      (sums[endBlock] - sums[startBlock]) +
-      this.sumRows(endBlock << BLOCK_BITS, end)
-    );
+    return end - start <= BLOCK_LENGTH
+      ? this.sumRows(start, end)
+      : this.sumRowsBefore(end) - this.sumRowsBefore(start);
   }
 
   /** The `count` most probable rows of `range` that exceed `minProbability`, best first. */
@@ -157,6 +151,16 @@ export class NgramTable {
       }
     }
     return topRows;
+  }
+
+  private sumRowsBefore(row: number): number {
+    const nearestBlock = (row + BLOCK_LENGTH / 2) >> BLOCK_BITS;
+    const blockStart = nearestBlock << BLOCK_BITS;
+    const difference =
+      row < blockStart
+        ? -this.sumRows(row, Math.min(blockStart, this.rowCount))
+        : this.sumRows(blockStart, row);
+    return this.arrays.blockPrefixSums[nearestBlock] + difference;
   }
 
   private sumRows(start: number, end: number): number {

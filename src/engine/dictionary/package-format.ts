@@ -9,6 +9,7 @@ const LAYOUT = {
     entryCount: Uint32Array,
     edges: Uint32Array,
     wideEdgeOffsets: Uint32Array,
+    wideNodeLabelSets: Uint32Array,
     narrowEdgeOffsets: Uint8Array,
     /** A rank index of the entries that have a unigram row. */
     unigramIndex: Uint32Array,

@@ -7,6 +7,15 @@ const BIT_COUNTS = new Uint8Array(256);
 for (let bits = 1; bits < BIT_COUNTS.length; bits++)
   BIT_COUNTS[bits] = BIT_COUNTS[bits >> 1] + (bits & 1);
 
+export function countBits(bits: number): number {
+  return (
+    BIT_COUNTS[bits & 0xff] +
+    BIT_COUNTS[(bits >> 8) & 0xff] +
+    BIT_COUNTS[(bits >> 16) & 0xff] +
+    BIT_COUNTS[bits >>> 24]
+  );
+}
+
 /** Every member must be below `limit`. */
 export function buildRankIndex(members: Iterable<number>, limit: number): Uint32Array {
   const index = new Uint32Array((limit >> 3) + 1);

@@ -1,4 +1,4 @@
-import { HAS_SIBLING_FLAG, TARGET_SHIFT, type WordGraphArrays } from './word-graph';
+import { getLabelBit, HAS_SIBLING_FLAG, TARGET_SHIFT, type WordGraphArrays } from './word-graph';
 
 interface Node {
   /** Label and target node id, alternating. */
@@ -70,6 +70,7 @@ function layOutNodes(nodes: readonly Node[]): WordGraphArrays {
   }
 
   const edges = new Uint32Array(edgeCount);
+  const labelSets = new Uint32Array(edgeCount);
   const offsets = new Uint32Array(edgeCount);
   for (const id of orderedIds) {
     const { transitions } = nodes[id];
@@ -79,6 +80,7 @@ function layOutNodes(nodes: readonly Node[]): WordGraphArrays {
       const targetId = transitions[index + 1];
       const siblingFlag = index + 2 < transitions.length ? HAS_SIBLING_FLAG : 0;
       edges[edge] = (firstEdges[targetId] << TARGET_SHIFT) | siblingFlag | transitions[index];
+      labelSets[firstEdges[id]] |= getLabelBit(transitions[index]);
       offsets[edge] = offset;
       offset += nodes[targetId].entryCount;
     }
@@ -86,6 +88,7 @@ function layOutNodes(nodes: readonly Node[]): WordGraphArrays {
   return {
     edges,
     wideEdgeOffsets: offsets.slice(0, wideEdgeCount),
+    wideNodeLabelSets: labelSets.slice(0, wideEdgeCount),
     narrowEdgeOffsets: Uint8Array.from(offsets.subarray(wideEdgeCount)),
   };
 }

@@ -1,4 +1,5 @@
 import { MAX_ENTRY_LENGTH } from './entry';
+import { countBits } from './rank-index';
 
 /*
  * A minimal acyclic automaton over the sorted lexicon entries, which also numbers them.
@@ -18,6 +19,8 @@ export interface WordGraphArrays {
   readonly edges: Uint32Array;
   readonly wideEdgeOffsets: Uint32Array;
   readonly narrowEdgeOffsets: Uint8Array;
+  /** For each node with wide offsets, one bit for each of its labels. */
+  readonly wideNodeLabelSets: Uint32Array;
 }
 
 /** A half-open range of entry indices. */
@@ -31,23 +34,35 @@ export interface GraphPosition extends EntryRange {
   readonly node: number;
 }
 
+/** For END_LABEL and the letters a to z, whose low five bits are 0 to 26. */
+export function getLabelBit(label: number): number {
+  return 1 << (label & 0x1f);
+}
+
 export class WordGraph {
   readonly edges: Uint32Array;
   readonly root: GraphPosition;
   private readonly wideOffsets: Uint32Array;
   private readonly narrowOffsets: Uint8Array;
+  private readonly labelSets: Uint32Array;
   private readonly wideEdgeCount: number;
 
   constructor(arrays: WordGraphArrays, entryCount: number) {
     this.edges = arrays.edges;
     this.wideOffsets = arrays.wideEdgeOffsets;
     this.narrowOffsets = arrays.narrowEdgeOffsets;
+    this.labelSets = arrays.wideNodeLabelSets;
     this.wideEdgeCount = arrays.wideEdgeOffsets.length;
     this.root = { node: ROOT_NODE, start: 0, end: entryCount };
   }
 
-  /** Returns the index of the edge of `node` with `label`, or -1. */
+  /** The index of the edge of `node` for a key letter or END_LABEL, or -1. */
   findEdge(node: number, label: number): number {
+    if (node < this.wideEdgeCount) {
+      const labelBit = getLabelBit(label);
+      const labelSet = this.labelSets[node];
+      return labelSet & labelBit ? node + countBits(labelSet & (labelBit - 1)) : -1;
+    }
     const edges = this.edges;
     for (let edge = node; ; edge++) {
       const value = edges[edge];
@@ -85,8 +100,12 @@ export class WordGraph {
     let edge = ROOT_NODE;
     let remainder = entry;
     do {
-      while (edges[edge] & HAS_SIBLING_FLAG && this.getOffset(edge + 1) <= remainder) edge++;
-      remainder -= this.getOffset(edge);
+      // getOffset, inlined: without a JIT, a call for each sibling would double the time.
+      const isWide = edge < this.wideEdgeCount;
+      const offsets = isWide ? this.wideOffsets : this.narrowOffsets;
+      const base = isWide ? 0 : this.wideEdgeCount;
+      while (edges[edge] & HAS_SIBLING_FLAG && offsets[edge + 1 - base] <= remainder) edge++;
+      remainder -= offsets[edge - base];
       labels.push(edges[edge] & LABEL_MASK);
       edge = edges[edge] >>> TARGET_SHIFT;
     } while (edge !== ROOT_NODE && labels.length < MAX_ENTRY_LENGTH);

@@ -59,7 +59,7 @@ export class SentenceContext {
     this.scoreAffinity ??= this.model.network.createAffinityScorer(this.tokens);
     const networkProbability = word.frequency * Math.exp(this.scoreAffinity(word.form));
     const ratio = networkProbability / this.estimateProbability(word);
-    const factor = P('lin', 0)
+    const factor = P('lin', 1)
       ? 1 - NETWORK_WEIGHT + NETWORK_WEIGHT * ratio
       : ratio ** NETWORK_WEIGHT;
     this.networkFactors.set(word.entry, factor);

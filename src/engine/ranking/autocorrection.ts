@@ -15,11 +15,11 @@ const MAX_NETWORK_FACTOR = 8;
 
 /** The share of words that the lexicon lacks, by how they are typed. */
 const UNKNOWN_WORD_RATE = P('uW', 0.001);
-const UNKNOWN_NAME_RATE = P('uN', 0.1);
+const UNKNOWN_NAME_RATE = P('uN', 1);
 const UNKNOWN_ACRONYM_RATE = P('uA', 0.3);
 const ALPHABET_SIZE = 26;
 /** Below 1, because long new words reuse whole stems, which letter trigrams cannot see. */
-const LETTER_MODEL_WEIGHT = P('uE', 0.8);
+const LETTER_MODEL_WEIGHT = P('uE', 0.7);
 /** People cut words short on purpose: "prob", "facult". */
 const TRUNCATION_RATE = P('uT', 2e-4);
 

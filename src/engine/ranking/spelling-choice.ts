@@ -14,21 +14,21 @@ import { P } from '../tuning';
  * frequency term in place. The other terms already hold the frequency, so its weight is negative.
  */
 const CONTEXT_WEIGHT = 1.5;
-const FREQUENCY_WEIGHT = P('wF', -0.67);
-const PRECEDING_WORDS_WEIGHT = P('wL', 0.7);
-const FOLLOWING_WORD_WEIGHT = P('wR', 0.5);
-const NETWORK_WEIGHT = P('wN', 1.6);
-const TYPING_WEIGHT = P('wT', 2);
+const FREQUENCY_WEIGHT = P('wF', -0.8);
+const PRECEDING_WORDS_WEIGHT = P('wL', 0.4);
+const FOLLOWING_WORD_WEIGHT = P('wR', 0.45);
+const NETWORK_WEIGHT = P('wN', 2);
+const TYPING_WEIGHT = P('wT', 2.4);
 
 /** Divides a score to give a calibrated log-probability. */
-export const SCORE_TEMPERATURE = P('temp', 3.3);
+export const SCORE_TEMPERATURE = P('temp', 3.6);
 
 /** The lead, in nats, that a spelling needs over a typed form that is itself a word. */
 export const REPLACEMENT_MARGIN = 1;
 /** The lead that a name needs over the common word with the same letters. */
-const CAPITALIZATION_MARGIN = P('capM', 3);
+const CAPITALIZATION_MARGIN = P('capM', 9);
 /** The network scores only the spellings that the trigrams give this share of the best one. */
-const MIN_PLAUSIBLE_SHARE = P('plaus', 2e-4);
+const MIN_PLAUSIBLE_SHARE = P('plaus', 1e-3);
 const IMPLAUSIBLE_LOG_PROBABILITY = P('implaus', -12);
 
 export interface SpellingQuery {
@@ -90,7 +90,7 @@ function scoreWithNetwork(
   { context, typed, followingTokens }: SpellingQuery,
 ): (index: number) => number {
   const minEstimate = MIN_PLAUSIBLE_SHARE * Math.max(...estimates);
-  const lowerCaseForms = spellings.map((word) => word.form.toLowerCase());
+  const lowerCaseForms = spellings.map((word) => word.lowerCaseForm);
   const estimatesByForm = new Map<string, number>();
   lowerCaseForms.forEach((form, index) => {
     if (estimates[index] >= minEstimate)
