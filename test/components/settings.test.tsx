@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { COLORS } from '../../src/companion/ui/theme';
 import { DEFAULT_SETTINGS, TOGGLE_SETTINGS } from '../../src/contract/settings';
@@ -49,6 +49,16 @@ test('Retry saves the change that failed', async () => {
 
   expect(await storage.getItem('settings.haptics')).toBe('true');
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a save that overlaps a failed one includes its change', async () => {
+  const { storage } = await renderApp('/settings');
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('disk full'));
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Haptics' }));
+  await pressControl('switch', 'Key-press sound');
+
+  expect(await storage.getItem('settings.haptics')).toBe('true');
 });
 
 test('settings from a newer version are not overwritten', async () => {

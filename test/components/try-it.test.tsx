@@ -78,6 +78,16 @@ test('a physical key goes through the keyboard, and its late selection event is 
   expect(getField()).toHaveProp('selection', { start: 5, end: 5 });
 });
 
+test("a failed save from the keyboard's sheet is shown in Try It", async () => {
+  const { storage } = await renderApp('/try-it');
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('disk full'));
+
+  act(() => screen.getByLabelText('Keyboard settings').props.onAccessibilityTap());
+  await pressControl('switch', /^Auto-diacritics/);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+});
+
 test('VoiceOver reaches a long-press letter through a custom action', async () => {
   await renderApp('/try-it');
   const { accessibilityActions, onAccessibilityAction } = screen.getByTestId('key-s').props;

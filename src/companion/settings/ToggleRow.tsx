@@ -32,6 +32,7 @@ export function ToggleRow({ setting }: { readonly setting: ToggleSetting }): Rea
           <View aria-hidden style={styles.indicator}>
             <Switch
               value={isOn}
+              focusable={false}
               width={51}
               height={31}
               thumbSize={27}

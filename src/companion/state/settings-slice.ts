@@ -5,24 +5,26 @@ import type { KeyValueStorage } from '../services';
 import { type StoredSettings, writeSettings } from './stored-settings';
 
 export interface SettingsState extends StoredSettings {
-  /** Changes whose save failed. They remain in `values`, and the next save includes them. */
-  readonly unsavedChanges: Partial<Settings> | null;
+  /** Every change since launch. Each save writes them all, so it also repairs a failed one. */
+  readonly changes: Partial<Settings>;
+  readonly hasSaveFailed: boolean;
 }
 
 const initialState: SettingsState = {
   values: DEFAULT_SETTINGS,
   access: 'writable',
-  unsavedChanges: null,
+  changes: {},
+  hasSaveFailed: false,
 };
 
-/** Applies `changes` at once, then saves them. Empty `changes` retry a failed save. */
+/** Applies the given settings at once, then saves them. An empty object retries a failed save. */
 export const changeSettings = createAsyncThunk<
   undefined,
   Partial<Settings>,
   { state: { settings: SettingsState }; extra: KeyValueStorage }
->('settings/change', async (changes, { getState, extra: storage }) => {
-  const { access, unsavedChanges } = getState().settings;
-  if (access === 'writable') await writeSettings(storage, { ...unsavedChanges, ...changes });
+>('settings/change', async (_newValues, { getState, extra: storage }) => {
+  const { access, changes } = getState().settings;
+  if (access === 'writable') await writeSettings(storage, changes);
 });
 
 export const settingsSlice = createSlice({
@@ -33,17 +35,18 @@ export const settingsSlice = createSlice({
     builder
       .addCase(changeSettings.pending, (state, { meta }) => {
         Object.assign(state.values, meta.arg);
+        Object.assign(state.changes, meta.arg);
       })
       .addCase(changeSettings.fulfilled, (state) => {
-        state.unsavedChanges = null;
+        state.hasSaveFailed = false;
       })
-      .addCase(changeSettings.rejected, (state, { meta }) => {
-        state.unsavedChanges = { ...state.unsavedChanges, ...meta.arg };
+      .addCase(changeSettings.rejected, (state) => {
+        state.hasSaveFailed = true;
       }),
   selectors: {
     selectSettings: (state) => state.values,
     selectStorageAccess: (state) => state.access,
-    selectHasSaveFailed: (state) => state.unsavedChanges !== null,
+    selectHasSaveFailed: (state) => state.hasSaveFailed,
   },
 });
 

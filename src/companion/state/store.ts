@@ -11,7 +11,7 @@ const rootReducer = combineSlices(settingsSlice, tryItSlice);
 function configureAppStore(storage: KeyValueStorage, settings: StoredSettings) {
   return configureStore({
     reducer: rootReducer,
-    preloadedState: { settings: { ...settings, unsavedChanges: null } },
+    preloadedState: { settings: { ...settingsSlice.getInitialState(), ...settings } },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument: storage } }),
   });
