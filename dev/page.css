@@ -20,3 +20,10 @@ textarea {
 [data-testid^='emoji-'] > div {
   font-family: 'Apple Color Emoji', 'Segoe UI Emoji', 'Noto Color Emoji', sans-serif;
 }
+
+/* Linux has no Georgia, and would fall back to a sans-serif font. */
+@font-face {
+  font-family: Georgia;
+  src:
+    local('Georgia'), local('Gelasio Regular'), local('Noto Serif Regular'), local('DejaVu Serif');
+}

@@ -4,5 +4,6 @@ export const VIEWPORTS = {
   phoneLandscape: { width: 667, height: 375 },
   tablet: { width: 820, height: 1180 },
   tabletLandscape: { width: 1180, height: 820 },
+  laptop: { width: 1280, height: 620 },
   desktop: { width: 1680, height: 950 },
 };

@@ -8,6 +8,7 @@ export default defineProject({
     fileParallelism: false,
     sequence: { groupOrder: 1 },
     testTimeout: 120_000,
+    hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000 } },
   },
 });

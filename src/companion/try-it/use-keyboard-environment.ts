@@ -4,21 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Environment } from '../../keyboard';
 import { useServices } from '../services';
-import { useSystemAppearance } from '../ui/use-appearance';
+import { useAppearance } from '../ui/use-appearance';
 import { useWindowClass } from '../ui/use-window-class';
 import { useSystemFlag } from '../use-system-flag';
 
-/** In a wider window, as on an external display, the keyboard is centred instead of stretched. */
-const MAX_KEYBOARD_WIDTH = 1210;
+/** The extremes of iPad screens in landscape, in points. */
+const MIN_TABLET_SCREEN_HEIGHT = 744;
+const MAX_TABLET_SCREEN_WIDTH = 1376;
+const PORTRAIT_TABLET_WIDTH = 834;
 
 export function useKeyboardEnvironment(): Environment {
   const { locale, emojiVersion, isTransparencyReduced } = useServices();
-  const { device, orientation } = useWindowClass();
-  const appearance = useSystemAppearance();
+  const { width, device, orientation } = useFormFactor();
+  const appearance = useAppearance();
   const reducesTransparency = useSystemFlag(isTransparencyReduced) ?? false;
-  const insets = useSafeAreaInsets();
-  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
-  const width = Math.min(safeWidth, MAX_KEYBOARD_WIDTH);
 
   return useMemo(
     () => ({
@@ -34,4 +33,19 @@ export function useKeyboardEnvironment(): Environment {
     }),
     [width, device, orientation, appearance, locale, emojiVersion, reducesTransparency],
   );
+}
+
+/** A resized window that is shorter or wider than any iPad gets the smaller tablet keyboard. */
+function useFormFactor(): Pick<Environment, 'width' | 'device' | 'orientation'> {
+  const { device, orientation } = useWindowClass();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeWidth = width - insets.left - insets.right;
+  const limitedWidth = Math.min(safeWidth, PORTRAIT_TABLET_WIDTH);
+
+  if (device === 'phone') return { device, orientation, width: limitedWidth };
+  if (height < MIN_TABLET_SCREEN_HEIGHT || width > MAX_TABLET_SCREEN_WIDTH) {
+    return { device, orientation: 'portrait', width: limitedWidth };
+  }
+  return { device, orientation, width: safeWidth };
 }

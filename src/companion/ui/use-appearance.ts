@@ -5,13 +5,13 @@ import { selectSettings } from '../state/settings-slice';
 import { useAppSelector } from '../state/store';
 import { COLORS, type Colors } from './theme';
 
-export function useSystemAppearance(): Appearance {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+/** The system's appearance, unless the theme setting overrides it. */
+export function useAppearance(): Appearance {
+  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = useAppSelector((state) => selectSettings(state).theme);
+  return theme === 'system' ? systemAppearance : theme;
 }
 
-/** The palette that the theme setting selects. */
 export function useColors(): Colors {
-  const systemAppearance = useSystemAppearance();
-  const theme = useAppSelector((state) => selectSettings(state).theme);
-  return COLORS[theme === 'system' ? systemAppearance : theme];
+  return COLORS[useAppearance()];
 }
