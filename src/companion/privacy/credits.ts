@@ -20,10 +20,10 @@ const OTHER_CORPORA =
 
 export const CREDITS: readonly Credit[] = [
   {
-    title: { en: 'Word list', ro: 'Lista de cuvinte' },
+    title: { en: 'Word lists', ro: 'Listele de cuvinte' },
     note: {
-      en: 'The Romanian Hunspell dictionary, © Rospell Team (GPL 2.0, LGPL 2.1 or MPL 1.1), from dictionary-ro.',
-      ro: 'Dicționarul Hunspell pentru română, © Rospell Team (GPL 2.0, LGPL 2.1 sau MPL 1.1), din dictionary-ro.',
+      en: 'The Romanian Hunspell dictionary, © Rospell Team (GPL 2.0, LGPL 2.1 or MPL 1.1), from dictionary-ro. English words from SCOWL, © Kevin Atkinson.',
+      ro: 'Dicționarul Hunspell pentru română, © Rospell Team (GPL 2.0, LGPL 2.1 sau MPL 1.1), din dictionary-ro. Cuvinte englezești din SCOWL, © Kevin Atkinson.',
     },
   },
   {

@@ -14,7 +14,7 @@ interface HeaderProps {
   readonly tab: Tab;
   /** Without a subtitle the header takes one line. */
   readonly subtitle?: string;
-  /** Controls at the end of the title's line. */
+  /** Controls at the end of the title's line, in place of the decorative letter. */
   readonly children?: ReactNode;
 }
 
@@ -30,7 +30,9 @@ export function Header({ tab, subtitle, children }: HeaderProps): ReactNode {
         { backgroundColor: colors.header, borderColor: colors.ochre, paddingTop: insets.top },
       ]}
     >
-      <HeaderLetter letter={tab.letter} isLarge={isLarge} />
+      {(isLarge || children === undefined) && (
+        <HeaderLetter letter={tab.letter} isLarge={isLarge} />
+      )}
       <Column style={isLarge && styles.largeColumn}>
         <View style={styles.titleLine}>
           <AppText
