@@ -10,7 +10,8 @@ import { NO_ENTRY } from './dictionary/lexicon';
 import { getUnknownWordProbability, selectConfidentCorrection } from './ranking/autocorrection';
 import { rankCandidates, rerankCandidates, type RankedCandidate } from './ranking/rank-candidates';
 import { spellCandidate } from './ranking/spell-candidate';
-import { rankSpellings, type ScoredSpelling, type SpellingQuery } from './ranking/spelling-choice';
+import { rankSpellings, type ScoredSpelling } from './ranking/spelling-choice';
+import type { SpellingQuery } from './ranking/spelling-evidence';
 import { keepsTypedCapitals, needsOnlyDiacritics } from './typed-word';
 import { P } from './tuning';
 

@@ -13,7 +13,7 @@ import { readTypedWord } from './typed-word';
 import { P } from './tuning';
 
 /** Replaces REPLACEMENT_MARGIN for people who type their own diacritics, and inside English. */
-const WIDE_REPLACEMENT_MARGIN = P('wide', 14);
+const WIDE_REPLACEMENT_MARGIN = P('wide', 20);
 
 const CONTEXT_CACHE_CAPACITY = 8;
 

@@ -13,7 +13,7 @@ import type { WordLists } from './word-lists';
 import { P } from '../../src/engine/tuning';
 
 const GROUP_WEIGHTS: Readonly<Record<CountGroup | 'messages', GroupWeights>> = {
-  messages: { share: P('sm', 0.25), contextWeight: P('wm', 4.5), predictsNames: true },
+  messages: { share: P('sm', 0.25), contextWeight: P('wm', 3), predictsNames: true },
   humanTalk: { share: P('st', 0.2), contextWeight: P('wt', 8), predictsNames: false },
   machineTalk: { share: P('sx', 0.12), contextWeight: P('wx', 3), predictsNames: false },
   prose: { share: P('sp', 0.43), contextWeight: 1, predictsNames: true },

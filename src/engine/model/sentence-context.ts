@@ -5,10 +5,6 @@ import { NO_ENTRY, type Word } from '../dictionary/lexicon';
 import type { AffinityScorer } from '../network';
 import type { LanguageModel } from './language-model';
 import { NgramContext } from './ngram-context';
-import { P } from '../tuning';
-
-/** The network's share in the geometric mean of its probability and the trigrams'. */
-const NETWORK_WEIGHT = P('aff', 0.5);
 
 /** The tokens before a word, and what the language model expects after them. */
 export class SentenceContext {
@@ -16,7 +12,7 @@ export class SentenceContext {
   readonly isSentenceStart: boolean;
   readonly followsForeignWord: boolean;
   private scoreAffinity: AffinityScorer | undefined;
-  private readonly networkFactors = new Map<number, number>();
+  private readonly networkProbabilities = new Map<number, number>();
 
   constructor(
     readonly model: LanguageModel,
@@ -50,20 +46,16 @@ export class SentenceContext {
     return nextEntries.reduce((total, nextEntry) => total + ngrams.getProbability(nextEntry), 0);
   }
 
-  /** Multiplies a trigram estimate, to add the network's view of agreement and wider context. */
-  getNetworkFactor(word: Word): number {
-    if (word.entry === NO_ENTRY) return 1;
-    const cachedFactor = this.networkFactors.get(word.entry);
-    if (cachedFactor !== undefined) return cachedFactor;
+  /** The affinity model's probability, which knows about agreement and the wider context. */
+  getNetworkProbability(word: Word): number {
+    if (word.entry === NO_ENTRY) return this.estimateProbability(word);
+    const cachedProbability = this.networkProbabilities.get(word.entry);
+    if (cachedProbability !== undefined) return cachedProbability;
 
     this.scoreAffinity ??= this.model.network.createAffinityScorer(this.tokens);
-    const networkProbability = word.frequency * Math.exp(this.scoreAffinity(word.form));
-    const ratio = networkProbability / this.estimateProbability(word);
-    const factor = P('lin', 1)
-      ? 1 - NETWORK_WEIGHT + NETWORK_WEIGHT * ratio
-      : ratio ** NETWORK_WEIGHT;
-    this.networkFactors.set(word.entry, factor);
-    return factor;
+    const probability = word.frequency * Math.exp(this.scoreAffinity(word.form));
+    this.networkProbabilities.set(word.entry, probability);
+    return probability;
   }
 }
 

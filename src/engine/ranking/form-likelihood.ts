@@ -3,7 +3,7 @@ import type { SentenceContext } from '../model/sentence-context';
 import { keepsTypedDiacritics, type TypedWord } from '../typed-word';
 import { P } from '../tuning';
 
-const OMITTED_HYPHEN_LIKELIHOOD = P('lHy', 0.15);
+const OMITTED_HYPHEN_LIKELIHOOD = P('lHy', 0.3);
 const OMITTED_CAPITAL_LIKELIHOOD = P('lCap', 0.3);
 const LOWER_CASE_ACRONYM_LIKELIHOOD = P('lAcr', 0.01);
 const CAPITALIZED_COMMON_WORD_LIKELIHOOD = P('lCom', 0.03);

@@ -4,6 +4,10 @@ import type { SentenceContext } from '../model/sentence-context';
 import type { TypedWord } from '../typed-word';
 import { getFormLikelihood } from './form-likelihood';
 
+import { P } from '../tuning';
+/** The affinity model's share in its mixture with the trigrams. */
+const NETWORK_SHARE = P('aff', 0.5);
+
 export interface RankedCandidate {
   readonly candidate: Candidate;
   /** P(reading | context) · P(what was typed | reading). */
@@ -31,11 +35,15 @@ export function rerankCandidates(
 ): RankedCandidate[] {
   return ranked
     .slice(0, count)
-    .map(({ candidate, probability, likeliestWord }) => ({
-      candidate,
-      probability: probability * context.getNetworkFactor(likeliestWord),
-      likeliestWord,
-    }))
+    .map(({ candidate, probability, likeliestWord }) => {
+      const ratio =
+        context.getNetworkProbability(likeliestWord) / context.estimateProbability(likeliestWord);
+      return {
+        candidate,
+        probability: probability * (1 - NETWORK_SHARE + NETWORK_SHARE * ratio),
+        likeliestWord,
+      };
+    })
     .sort(compareByProbability);
 }
 

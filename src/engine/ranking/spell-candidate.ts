@@ -2,7 +2,8 @@ import { getWordKey } from '../../romanian/word-key';
 import type { Candidate } from '../candidates/candidate';
 import { SentenceContext } from '../model/sentence-context';
 import type { TypedWord } from '../typed-word';
-import { rankSpellings, type SpellingQuery } from './spelling-choice';
+import { rankSpellings } from './spelling-choice';
+import type { SpellingQuery } from './spelling-evidence';
 
 /** The text that a candidate inserts: its best spelling, in the typed letter case. */
 export function spellCandidate(

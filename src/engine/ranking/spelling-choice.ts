@@ -1,10 +1,12 @@
 import { applyCasing } from '../../romanian/casing';
-import { isMarker } from '../../romanian/tokenizer';
-import { getWordKey } from '../../romanian/word-key';
-import type { Lexicon, Word } from '../dictionary/lexicon';
-import type { SentenceContext } from '../model/sentence-context';
-import type { TypedWord } from '../typed-word';
+import type { Word } from '../dictionary/lexicon';
 import { getFormLikelihood } from './form-likelihood';
+import {
+  scoreNextToken,
+  scoreWithAffinity,
+  scoreWithChooser,
+  type SpellingQuery,
+} from './spelling-evidence';
 import { P } from '../tuning';
 
 /*
@@ -15,30 +17,21 @@ import { P } from '../tuning';
  */
 const CONTEXT_WEIGHT = 1.5;
 const FREQUENCY_WEIGHT = P('wF', -0.8);
-const PRECEDING_WORDS_WEIGHT = P('wL', 0.4);
-const FOLLOWING_WORD_WEIGHT = P('wR', 0.45);
-const NETWORK_WEIGHT = P('wN', 2);
+const TRIGRAM_WEIGHT = P('wL', 0.5);
+const NEXT_TOKEN_WEIGHT = P('wR', 0.5);
+const CHOOSER_WEIGHT = P('wN', 2);
+const AFFINITY_WEIGHT = P('wA', 1);
 const TYPING_WEIGHT = P('wT', 2.4);
 
-/** Divides a score to give a calibrated log-probability. */
-export const SCORE_TEMPERATURE = P('temp', 3.6);
+/** Divides a score to give a log-probability on the scale of the other candidates. */
+export const SCORE_TEMPERATURE = P('temp', 4.5);
 
 /** The lead, in nats, that a spelling needs over a typed form that is itself a word. */
 export const REPLACEMENT_MARGIN = 1;
 /** The lead that a name needs over the common word with the same letters. */
-const CAPITALIZATION_MARGIN = P('capM', 9);
-/** The network scores only the spellings that the trigrams give this share of the best one. */
-const MIN_PLAUSIBLE_SHARE = P('plaus', 1e-3);
-const IMPLAUSIBLE_LOG_PROBABILITY = P('implaus', -12);
-
-export interface SpellingQuery {
-  readonly context: SentenceContext;
-  readonly typed: TypedWord;
-  /** Nothing, the next token, or the next word and the punctuation marker after it. */
-  readonly followingTokens: readonly string[];
-  /** Added to the score of the spelling that equals the typed text. */
-  readonly typedFormMargin: number;
-}
+const CAPITALIZATION_MARGIN = P('capM', 6);
+/** The affinity model is the slowest evidence, so it judges only spellings this close to the best. */
+const CLOSE_SCORE_GAP = P('gap', 7);
 
 export interface ScoredSpelling {
   readonly word: Word;
@@ -49,75 +42,51 @@ export interface ScoredSpelling {
 
 /** Ranks words that share a key, best first. */
 export function rankSpellings(spellings: readonly Word[], query: SpellingQuery): ScoredSpelling[] {
-  const { context, typed } = query;
-  if (spellings.length < 2)
+  if (spellings.length < 2) {
     return spellings.map((word) => ({
       word,
-      text: applyCasing(word.form, typed.casing),
+      text: applyCasing(word.form, query.typed.casing),
       score: 0,
     }));
+  }
+  return rescoreCloseSpellings(scoreSpellings(spellings, query).sort(compareByScore), query);
+}
 
+function scoreSpellings(spellings: readonly Word[], query: SpellingQuery): ScoredSpelling[] {
+  const { context, typed } = query;
   const estimates = spellings.map((word) => context.estimateProbability(word));
-  const nextToken = query.followingTokens.at(0);
-  const nextEntries = nextToken && findPossibleEntries(context.model.lexicon, nextToken);
-  const getNetworkLogProbability = scoreWithNetwork(spellings, estimates, query);
-  return spellings
-    .map((word, index) => {
-      const text = applyCasing(word.form, typed.casing);
-      const logProbability =
-        FREQUENCY_WEIGHT * Math.log(word.frequency) +
-        PRECEDING_WORDS_WEIGHT * Math.log(estimates[index]) +
-        FOLLOWING_WORD_WEIGHT *
-          Math.log(nextEntries ? context.estimateProbabilityAfter(word, nextEntries) : 1) +
-        NETWORK_WEIGHT * getNetworkLogProbability(index) +
-        TYPING_WEIGHT * Math.log(getFormLikelihood(context, typed, word));
-      const margin = text === typed.text ? query.typedFormMargin : 0;
-      const capitalMargin =
-        word.isProperNoun && typed.casing === 'lower' ? CAPITALIZATION_MARGIN : 0;
-      return {
-        word,
-        text,
-        score: Math.log(word.frequency) + CONTEXT_WEIGHT * logProbability + margin - capitalMargin,
-      };
+  const chooserScores = scoreWithChooser(spellings, estimates, query);
+  const nextTokenScores = scoreNextToken(spellings, query);
+  return spellings.map((word, index) => {
+    const text = applyCasing(word.form, typed.casing);
+    const logProbability =
+      FREQUENCY_WEIGHT * Math.log(word.frequency) +
+      TRIGRAM_WEIGHT * Math.log(estimates[index]) +
+      NEXT_TOKEN_WEIGHT * nextTokenScores[index] +
+      CHOOSER_WEIGHT * chooserScores[index] +
+      TYPING_WEIGHT * Math.log(getFormLikelihood(context, typed, word));
+    let score = Math.log(word.frequency) + CONTEXT_WEIGHT * logProbability;
+    if (text === typed.text) score += query.typedFormMargin;
+    if (word.isProperNoun && typed.casing === 'lower') score -= CAPITALIZATION_MARGIN;
+    return { word, text, score };
+  });
+}
+
+function rescoreCloseSpellings(ranked: ScoredSpelling[], query: SpellingQuery): ScoredSpelling[] {
+  const leader = ranked[0];
+  const isClose = ({ score }: ScoredSpelling): boolean => leader.score - score < CLOSE_SCORE_GAP;
+  if (!isClose(ranked[1])) return ranked;
+
+  const leaderAffinity = scoreWithAffinity(leader.word, query);
+  return ranked
+    .map((spelling) => {
+      if (spelling === leader || !isClose(spelling)) return spelling;
+      const lead = scoreWithAffinity(spelling.word, query) - leaderAffinity;
+      return { ...spelling, score: spelling.score + CONTEXT_WEIGHT * AFFINITY_WEIGHT * lead };
     })
-    .sort((a, b) => b.score - a.score);
+    .sort(compareByScore);
 }
 
-/** The network ignores case, so a name and a common word share its score as the trigrams do. */
-function scoreWithNetwork(
-  spellings: readonly Word[],
-  estimates: readonly number[],
-  { context, typed, followingTokens }: SpellingQuery,
-): (index: number) => number {
-  const minEstimate = MIN_PLAUSIBLE_SHARE * Math.max(...estimates);
-  const lowerCaseForms = spellings.map((word) => word.lowerCaseForm);
-  const estimatesByForm = new Map<string, number>();
-  lowerCaseForms.forEach((form, index) => {
-    if (estimates[index] >= minEstimate)
-      estimatesByForm.set(form, (estimatesByForm.get(form) ?? 0) + estimates[index]);
-  });
-  const forms = [...estimatesByForm.keys()];
-  const logProbabilities = context.model.network.scoreForms({
-    precedingTokens: context.tokens,
-    forms,
-    isCapitalized: typed.casing !== 'lower',
-    followingTokens,
-  });
-
-  return (index) => {
-    const formEstimate = estimatesByForm.get(lowerCaseForms[index]);
-    if (formEstimate === undefined) return IMPLAUSIBLE_LOG_PROBABILITY;
-    return (
-      logProbabilities[forms.indexOf(lowerCaseForms[index])] +
-      Math.log(estimates[index] / formEstimate)
-    );
-  };
-}
-
-/** The entries that `token` may stand for, since its own diacritics may yet change. */
-function findPossibleEntries(lexicon: Lexicon, token: string): number[] {
-  const spellings = isMarker(token) ? [] : lexicon.findSpellings(getWordKey(token));
-  return spellings.length > 0
-    ? spellings.map(({ entry }) => entry)
-    : [lexicon.findTokenEntry(token, false)];
+function compareByScore(a: ScoredSpelling, b: ScoredSpelling): number {
+  return b.score - a.score;
 }
