@@ -1,55 +1,36 @@
-import {
-  CANDIDATE_SLOTS,
-  createLeftWindow,
-  defineTables,
-  type Architecture,
-  type Conjunction,
-  type Window,
-} from './features';
+import { capitalize } from '../../romanian/casing';
+import { CANDIDATE_SLOTS, defineTables, type Architecture, type Conjunction } from './features';
 import {
   Attribute,
   CLASS_COUNT,
   FREQUENCY_BUCKET_COUNT,
   TAG_COUNT,
+  type Token,
   type Vocabulary,
 } from './vocabulary';
+import { LEFT_SLOT_COUNT, LEFT_SLOTS, type Window } from './window';
 
-export interface FormQuery {
-  /** Output of `tokenize` for the text before the word, in its own case. */
-  readonly precedingTokens: readonly string[];
-  /** Lower-case forms that differ only in diacritics and hyphens, such as sau, său and s-au. */
-  readonly forms: readonly string[];
-  /** Whether the word was typed with a capital. */
-  readonly isCapitalized: boolean;
-  /**
-   * Nothing, the next token, or the next word and the punctuation marker that finished it.
-   * The next word's diacritics are ignored.
-   */
-  readonly followingTokens: readonly string[];
-}
-
-const LEFT_SLOT_COUNT = 10;
-const [LEFT_1, LEFT_2, LEFT_3, LEFT_4, ...FAR_LEFT] = Array(LEFT_SLOT_COUNT).keys();
+const [LEFT_1, LEFT_2, LEFT_3, LEFT_4, ...FAR_LEFT] = LEFT_SLOTS;
 const TYPED = LEFT_SLOT_COUNT;
 const TYPED_SECOND_READING = LEFT_SLOT_COUNT + 1;
 const NEXT = LEFT_SLOT_COUNT + 2;
 const NEXT_SECOND_READING = LEFT_SLOT_COUNT + 3;
 const AFTER_NEXT = LEFT_SLOT_COUNT + 4;
 
-const { Hash, Tag, Ending1 } = Attribute;
+const { Hash, Tag, Ending1, LeftClass, RightClass } = Attribute;
 const CLASSES = { LeftClass: CLASS_COUNT, RightClass: CLASS_COUNT };
 const MORPHOLOGY = { ...CLASSES, Tag: TAG_COUNT, IsCapitalized: 2 };
 
 function defineConjunction(
   candidateAttribute: Attribute,
-  ...context: Conjunction['context']
+  ...context: [slot: number, attribute: Attribute][]
 ): Conjunction {
-  return { candidateAttribute, context };
+  return { candidateAttribute, context: context.map(([slot, attribute]) => ({ slot, attribute })) };
 }
 
 /** The model that chooses among the forms of a typed word. */
 export const CHOOSER: Architecture = {
-  hiddenSize: 64,
+  hiddenSize: 192,
   outputSize: 32,
   contextTables: [
     ...defineTables([LEFT_1], { ...MORPHOLOGY, Rank: 4000, Ending2: 256, Ending3: 1024 }),
@@ -73,33 +54,46 @@ export const CHOOSER: Architecture = {
   }),
   conjunctions: [
     defineConjunction(Hash),
-    defineConjunction(Hash, [LEFT_1, Hash]),
-    defineConjunction(Hash, [NEXT, Hash]),
-    defineConjunction(Hash, [LEFT_1, Hash], [LEFT_2, Hash]),
-    defineConjunction(Hash, [LEFT_1, Hash], [NEXT, Hash]),
+    ...[Hash, Tag, Ending1].flatMap((attribute) => [
+      defineConjunction(attribute, [LEFT_1, Hash]),
+      defineConjunction(attribute, [NEXT, Hash]),
+      defineConjunction(attribute, [LEFT_1, Hash], [LEFT_2, Hash]),
+      defineConjunction(attribute, [LEFT_1, Hash], [NEXT, Hash]),
+    ]),
+    defineConjunction(Hash, [LEFT_1, RightClass]),
     defineConjunction(Hash, [LEFT_2, Hash]),
-    defineConjunction(Ending1, [LEFT_1, Hash]),
-    defineConjunction(Ending1, [NEXT, Hash]),
-    defineConjunction(Ending1, [LEFT_1, Hash], [LEFT_2, Hash]),
-    defineConjunction(Ending1, [LEFT_1, Hash], [NEXT, Hash]),
-    defineConjunction(Tag, [LEFT_1, Hash]),
-    defineConjunction(Tag, [NEXT, Hash]),
+    defineConjunction(Hash, [LEFT_3, Hash]),
+    defineConjunction(Hash, [NEXT, LeftClass]),
+    defineConjunction(Hash, [NEXT, Tag]),
+    defineConjunction(Hash, [NEXT, Hash], [AFTER_NEXT, Hash]),
+    defineConjunction(Hash, [LEFT_1, Hash], [NEXT, LeftClass]),
+    defineConjunction(Ending1, [LEFT_1, Hash], [NEXT, LeftClass]),
+    defineConjunction(Ending1, [LEFT_1, Hash], [LEFT_2, Hash], [LEFT_3, Hash]),
   ],
-  conjunctionWeightCount: 1_500_000,
+  conjunctionWeightCount: 900_000,
 };
 
-/** The window depends only on the letters that the forms share, so any subset scores alike. */
-export function createChooserWindow(vocabulary: Vocabulary, query: FormQuery): Window {
-  const window = createLeftWindow(vocabulary, query.precedingTokens, LEFT_SLOT_COUNT);
-  const letters = query.forms[0].replaceAll('-', '');
-  const typed = vocabulary.describeReadings(query.isCapitalized ? letters.toUpperCase() : letters);
-  const [nextText, afterNextText] = query.followingTokens;
-  const next = nextText === undefined ? [] : vocabulary.describeReadings(nextText);
-  window[TYPED] = typed[0];
-  window[TYPED_SECOND_READING] = typed[1];
-  window[NEXT] = next[0];
-  window[NEXT_SECOND_READING] = next[1];
-  window[AFTER_NEXT] =
-    afterNextText === undefined ? undefined : vocabulary.describeToken(afterNextText);
+export function createChooserWindow(
+  leftWindow: Window,
+  typedReadings: readonly Token[],
+  nextReadings: readonly Token[] = [],
+  afterNextReadings: readonly Token[] = [],
+): Window {
+  const window = leftWindow.slice();
+  window[TYPED] = typedReadings[0];
+  window[TYPED_SECOND_READING] = typedReadings[1];
+  window[NEXT] = nextReadings[0];
+  window[NEXT_SECOND_READING] = nextReadings[1];
+  window[AFTER_NEXT] = afterNextReadings[0];
   return window;
+}
+
+/** Describes only the letters that `form` shares with its siblings, so any subset scores alike. */
+export function describeTypedWord(
+  vocabulary: Vocabulary,
+  form: string,
+  isCapitalized: boolean,
+): readonly Token[] {
+  const letters = form.replaceAll('-', '');
+  return vocabulary.describeReadings(isCapitalized ? capitalize(letters) : letters);
 }

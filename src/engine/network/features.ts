@@ -1,9 +1,6 @@
-import { SENTENCE_BOUNDARY } from '../../romanian/tokenizer';
 import { combineHash } from './hash';
-import { Attribute, type Token, type Vocabulary } from './vocabulary';
-
-/** The tokens that a model sees, by slot. An empty slot contributes no embedding. */
-export type Window = readonly (Token | undefined)[];
+import { Attribute, type Token } from './vocabulary';
+import type { Window } from './window';
 
 /** Embeds one attribute of the tokens in `slots`. Slots that share a table form a bag. */
 export interface EmbeddingTable {
@@ -15,7 +12,7 @@ export interface EmbeddingTable {
 /** A hashed log-linear feature: an attribute of the candidate with attributes of the window. */
 export interface Conjunction {
   readonly candidateAttribute: Attribute;
-  readonly context: readonly (readonly [slot: number, attribute: Attribute])[];
+  readonly context: readonly { readonly slot: number; readonly attribute: Attribute }[];
 }
 
 /**
@@ -33,6 +30,8 @@ export interface Architecture {
 }
 
 export const CANDIDATE_SLOTS: readonly number[] = [0];
+
+const { Rank } = Attribute;
 
 export function defineTables(
   slots: readonly number[],
@@ -59,7 +58,7 @@ export function selectRows(tables: readonly EmbeddingTable[], window: Window): n
       if (token === undefined) continue;
       const value = token[attribute];
       // A word too rare for a row of its own shares row 0 with unknown words.
-      const isRare = attribute === Attribute.Rank && value >= rowCount;
+      const isRare = attribute === Rank && value >= rowCount;
       rows.push(isRare ? firstRow : firstRow + (value % rowCount));
     }
     firstRow += rowCount;
@@ -75,9 +74,8 @@ export function selectConjunctionWeights(
 ): number[][] {
   const contextHashes = conjunctions.map(({ context }, index) => {
     let hash = index + 1;
-    for (const [slot, attribute] of context) {
+    for (const { slot, attribute } of context)
       hash = combineHash(hash, window[slot]?.[attribute] ?? -1);
-    }
     return hash;
   });
   return candidates.map((candidate) =>
@@ -86,19 +84,4 @@ export function selectConjunctionWeights(
         combineHash(contextHashes[index], candidate[candidateAttribute]) % conjunctionWeightCount,
     ),
   );
-}
-
-/** Fills `slotCount` slots with the preceding tokens, nearest first, up to the sentence boundary. */
-export function createLeftWindow(
-  vocabulary: Vocabulary,
-  precedingTokens: readonly string[],
-  slotCount: number,
-): (Token | undefined)[] {
-  const window = new Array<Token | undefined>(slotCount).fill(undefined);
-  for (let slot = 0; slot < slotCount; slot++) {
-    const text = precedingTokens[precedingTokens.length - 1 - slot] ?? SENTENCE_BOUNDARY;
-    window[slot] = vocabulary.describeToken(text);
-    if (text === SENTENCE_BOUNDARY) break;
-  }
-  return window;
 }

@@ -1,19 +1,10 @@
-/**
- * The weights' binary format: little-endian typed arrays, each at a multiple of 8 bytes.
- *
- *   header      uint32 × 4: signature, version, architecture hash, vocabulary size
- *   vocabulary  the arrays of VOCABULARY_ARRAY_TYPES, in that order
- *   chooser     for each tensor, a float32 scale and then its int8 values
- *   affinity    the same
- *
- * Tensor shapes are not stored: they follow from the architectures, which the hash pins.
- */
+import { readSections, writeSections } from '../sections';
 import { AFFINITY } from './affinity';
 import { CHOOSER } from './chooser';
 import type { Architecture } from './features';
 import { hashText } from './hash';
-import { getTensorShapes, mapTensors, TENSOR_NAMES, type ModelWeights } from './model';
-import type { VocabularyTables } from './vocabulary';
+import { getTensorByteLengths, mapTensors, TENSOR_NAMES, type ModelWeights } from './model';
+import { VOCABULARY_SECTION_TYPES, type VocabularyTables } from './vocabulary';
 
 export interface NetworkWeights {
   readonly vocabulary: VocabularyTables;
@@ -21,93 +12,75 @@ export interface NetworkWeights {
   readonly affinity: ModelWeights;
 }
 
-interface ArrayType<T> {
-  readonly BYTES_PER_ELEMENT: number;
-  new (buffer: ArrayBufferLike, byteOffset: number, length: number): T;
-}
-
-const SIGNATURE = 0x4e4e4f52; // "RONN"
-const VERSION = 1;
-const ARCHITECTURE_HASH = hashText(JSON.stringify([CHOOSER, AFFINITY]));
-const HEADER_LENGTH = 4;
-const ALIGNMENT = 8;
-
-const VOCABULARY_ARRAY_TYPES: {
-  [Name in keyof VocabularyTables]: ArrayType<VocabularyTables[Name]>;
-} = {
-  bareHashes: Uint32Array,
-  fingerprints: Uint8Array,
-  ranks: Uint16Array,
-  tags: Uint16Array,
-  leftClasses: Uint8Array,
-  rightClasses: Uint8Array,
-  frequencies: Uint8Array,
+const NETWORK_LAYOUT = {
+  description: 'network weights',
+  signature: 0x4e4e4f52, // "RONN"
+  version: 1,
+  types: { ...VOCABULARY_SECTION_TYPES, chooser: Uint8Array, affinity: Uint8Array },
 };
-const VOCABULARY_ARRAY_NAMES = Object.keys(VOCABULARY_ARRAY_TYPES) as (keyof VocabularyTables)[];
+
+// Tensor shapes are not stored: they follow from the architecture, which the hash pins.
+const MODEL_LAYOUT = {
+  ...NETWORK_LAYOUT,
+  signature: 0x4d4e4f52, // "RONM"
+  types: { architectureHash: Uint32Array, scales: Float32Array, ...mapTensors(() => Int8Array) },
+};
 
 export function writeWeights({ vocabulary, chooser, affinity }: NetworkWeights): Uint8Array {
-  const sections: ArrayBufferView[] = [
-    Uint32Array.of(SIGNATURE, VERSION, ARCHITECTURE_HASH, vocabulary.bareHashes.length),
-    ...VOCABULARY_ARRAY_NAMES.map((name) => vocabulary[name]),
-    ...[chooser, affinity].flatMap((model) =>
-      TENSOR_NAMES.flatMap((name) => [Float32Array.of(model[name].scale), model[name].values]),
-    ),
-  ];
-  const bytes = new Uint8Array(
-    sections.reduce((total, section) => total + alignLength(section.byteLength), 0),
-  );
-  let offset = 0;
-  for (const { buffer, byteOffset, byteLength } of sections) {
-    bytes.set(new Uint8Array(buffer, byteOffset, byteLength), offset);
-    offset += alignLength(byteLength);
-  }
-  return bytes;
+  return writeSections(NETWORK_LAYOUT, {
+    ...vocabulary,
+    chooser: writeModel(CHOOSER, chooser),
+    affinity: writeModel(AFFINITY, affinity),
+  });
 }
 
-/** Returns views into `bytes`. Throws if the header, the length or a scale is invalid. */
+/** Returns views into `bytes`. Throws if a header, a length or a scale is invalid. */
 export function readWeights(bytes: Uint8Array): NetworkWeights {
-  assertValid(bytes.byteOffset % ALIGNMENT === 0, `byte offset ${bytes.byteOffset} is not aligned`);
-  let offset = 0;
-
-  function readSection<T>(Type: ArrayType<T>, length: number): T {
-    const start = offset;
-    offset += alignLength(length * Type.BYTES_PER_ELEMENT);
-    assertValid(offset <= bytes.length, `truncated at ${bytes.length} bytes`);
-    return new Type(bytes.buffer, bytes.byteOffset + start, length);
+  const { chooser, affinity, ...vocabulary } = readSections(NETWORK_LAYOUT, bytes);
+  for (const [name, table] of Object.entries(vocabulary)) {
+    assertLength(name, table, vocabulary.bareHashes.length);
   }
-
-  function readModel(architecture: Architecture): ModelWeights {
-    const shapes = getTensorShapes(architecture);
-    return mapTensors((name) => {
-      const [scale] = readSection<Float32Array>(Float32Array, 1);
-      assertValid(Number.isFinite(scale), `the scale of the ${name} tensor is ${scale}`);
-      const [rowCount, columnCount] = shapes[name];
-      return { scale, values: readSection<Int8Array>(Int8Array, rowCount * columnCount) };
-    });
-  }
-
-  const [signature, version, architectureHash, vocabularySize] = readSection<Uint32Array>(
-    Uint32Array,
-    HEADER_LENGTH,
-  );
-  assertValid(signature === SIGNATURE, 'wrong signature');
-  assertValid(version === VERSION, `expected version ${VERSION}, found ${version}`);
-  assertValid(architectureHash === ARCHITECTURE_HASH, 'trained for a different architecture');
-  const vocabulary = Object.fromEntries(
-    VOCABULARY_ARRAY_NAMES.map((name) => [
-      name,
-      readSection<ArrayBufferView>(VOCABULARY_ARRAY_TYPES[name], vocabularySize),
-    ]),
-  ) as unknown as VocabularyTables;
-  const weights = { vocabulary, chooser: readModel(CHOOSER), affinity: readModel(AFFINITY) };
-  assertValid(offset === bytes.length, `expected ${offset} bytes, found ${bytes.length}`);
-  return weights;
+  return {
+    vocabulary,
+    chooser: readModel(CHOOSER, chooser),
+    affinity: readModel(AFFINITY, affinity),
+  };
 }
 
-function alignLength(byteLength: number): number {
-  return Math.ceil(byteLength / ALIGNMENT) * ALIGNMENT;
+function writeModel(architecture: Architecture, weights: ModelWeights): Uint8Array {
+  return writeSections(MODEL_LAYOUT, {
+    architectureHash: Uint32Array.of(hashArchitecture(architecture)),
+    scales: Float32Array.from(TENSOR_NAMES, (name) => weights[name].scale),
+    ...mapTensors((name) => weights[name].values),
+  });
+}
+
+function readModel(architecture: Architecture, bytes: Uint8Array): ModelWeights {
+  const sections = readSections(MODEL_LAYOUT, bytes);
+  assertValid(
+    sections.architectureHash[0] === hashArchitecture(architecture),
+    'trained for a different architecture',
+  );
+  const byteLengths = getTensorByteLengths(architecture);
+  return mapTensors((name) => {
+    const scale = sections.scales[TENSOR_NAMES.indexOf(name)];
+    assertValid(Number.isFinite(scale), `the scale of ${name} is ${scale}`);
+    assertLength(name, sections[name], byteLengths[name]);
+    return { scale, values: sections[name] };
+  });
+}
+
+function hashArchitecture(architecture: Architecture): number {
+  return hashText(JSON.stringify(architecture));
+}
+
+function assertLength(name: string, { length }: ArrayLike<number>, expectedLength: number): void {
+  assertValid(
+    length === expectedLength,
+    `expected ${expectedLength} values in ${name}, found ${length}`,
+  );
 }
 
 function assertValid(isValid: boolean, reason: string): void {
-  if (!isValid) throw new Error(`Invalid network weights: ${reason}`);
+  if (!isValid) throw new Error(`Invalid ${NETWORK_LAYOUT.description}: ${reason}`);
 }

@@ -1,11 +1,13 @@
-import { AFFINITY, createAffinityWindow } from './affinity';
-import { CHOOSER, createChooserWindow, type FormQuery } from './chooser';
-import { selectConjunctionWeights } from './features';
+import { memoize } from '../memoize';
+import { AFFINITY } from './affinity';
+import { CHOOSER } from './chooser';
+import { FormScorer, type FormQuery } from './form-scorer';
 import { readWeights } from './format';
-import { computeLogSoftmax, Model } from './model';
-import { openVocabulary } from './vocabulary';
+import { Model } from './model';
+import { openVocabulary, type Token } from './vocabulary';
+import { createLeftWindow, LEFT_SLOT_COUNT } from './window';
 
-export type { FormQuery } from './chooser';
+export type { FormQuery } from './form-scorer';
 
 /** Returns ln P(word | preceding tokens) − ln P(word), for a word in any case. */
 export type AffinityScorer = (word: string) => number;
@@ -17,32 +19,34 @@ export interface Network {
   createAffinityScorer(precedingTokens: readonly string[]): AffinityScorer;
 }
 
+// Consecutive calls share most of their preceding tokens and candidates.
+const CONTEXT_CACHE_CAPACITY = 64;
+const CANDIDATE_CACHE_CAPACITY = 256;
+
 /** Reads trained weights in place. Throws if `bytes` is malformed or not 8-byte aligned. */
 export function openNetwork(bytes: Uint8Array): Network {
   const weights = readWeights(bytes);
   const vocabulary = openVocabulary(weights.vocabulary);
-  const chooser = new Model(CHOOSER, weights.chooser);
+  const describeContextToken = memoize(CONTEXT_CACHE_CAPACITY, vocabulary.describeToken);
   const affinity = new Model(AFFINITY, weights.affinity);
+  const embedWord = memoize(CANDIDATE_CACHE_CAPACITY, (word: string) =>
+    affinity.embedCandidate(vocabulary.describeToken(word)),
+  );
+  const formScorer = new FormScorer(vocabulary, new Model(CHOOSER, weights.chooser), affinity);
+
+  function describeContext(precedingTokens: readonly string[]): Token[] {
+    return precedingTokens.slice(-LEFT_SLOT_COUNT).map(describeContextToken);
+  }
 
   return {
     scoreForms(query: FormQuery): number[] {
       if (query.forms.length < 2) return query.forms.map(() => 0);
-      const window = createChooserWindow(vocabulary, query);
-      const candidates = query.forms.map(vocabulary.describeToken);
-      const output = chooser.encodeContext(window);
-      const weightIndices = selectConjunctionWeights(CHOOSER, window, candidates);
-      return computeLogSoftmax(
-        candidates.map(
-          (candidate, index) =>
-            chooser.scoreCandidate(output, candidate) +
-            chooser.sumConjunctionWeights(weightIndices[index]),
-        ),
-      );
+      return formScorer.scoreForms(describeContext(query.precedingTokens), query);
     },
 
     createAffinityScorer(precedingTokens: readonly string[]): AffinityScorer {
-      const output = affinity.encodeContext(createAffinityWindow(vocabulary, precedingTokens));
-      return (word) => affinity.scoreCandidate(output, vocabulary.describeToken(word));
+      const output = affinity.encodeContext(createLeftWindow(describeContext(precedingTokens)));
+      return (word) => affinity.scoreCandidate(output, embedWord(word));
     },
   };
 }

@@ -1,10 +1,12 @@
-import { countRows, selectRows, type Architecture, type Window } from './features';
+import { countRows, selectRows, type Architecture } from './features';
+import { getEmbeddingStride, sumEmbeddings, sumRectifiedRows } from './row-sums';
 import type { Token } from './vocabulary';
+import type { Window } from './window';
 
 export const TENSOR_NAMES = ['context', 'projection', 'candidate', 'conjunction'] as const;
 export type TensorName = (typeof TENSOR_NAMES)[number];
 
-/** Row-major weights, each `scale` times its stored value. */
+/** Each weight is `scale` times its stored value. See row-sums.ts for the layout of a matrix. */
 export interface QuantizedTensor {
   readonly scale: number;
   readonly values: Int8Array;
@@ -17,48 +19,56 @@ export function mapTensors<T>(getValue: (name: TensorName) => T): Record<TensorN
   return Object.fromEntries(entries) as Record<TensorName, T>;
 }
 
-export function getTensorShapes(
-  architecture: Architecture,
-): Record<TensorName, readonly [rowCount: number, columnCount: number]> {
-  const { hiddenSize, outputSize } = architecture;
+export function getTensorByteLengths(architecture: Architecture): Record<TensorName, number> {
+  const { hiddenSize, outputSize, contextTables, candidateTables } = architecture;
+  const getRowByteLength = (columnCount: number): number =>
+    getEmbeddingStride(columnCount) * Int32Array.BYTES_PER_ELEMENT;
   return {
-    context: [countRows(architecture.contextTables), hiddenSize],
-    projection: [hiddenSize, outputSize],
-    candidate: [countRows(architecture.candidateTables), outputSize],
-    conjunction: [architecture.conjunctionWeightCount, 1],
+    context: countRows(contextTables) * getRowByteLength(hiddenSize),
+    projection: hiddenSize * outputSize,
+    candidate: countRows(candidateTables) * getRowByteLength(outputSize),
+    conjunction: architecture.conjunctionWeightCount,
   };
 }
 
 /** The forward pass over quantized weights. */
 export class Model {
+  private readonly matrices: Record<TensorName, Int32Array>;
+  /** ReLU commutes with a positive factor, so all scales can be applied at the end. */
+  private readonly scoreScale: number;
+
   constructor(
     private readonly architecture: Architecture,
     private readonly weights: ModelWeights,
-  ) {}
-
-  /** Returns the output vector for `window`. */
-  encodeContext(window: Window): number[] {
-    const { hiddenSize, outputSize, contextTables } = this.architecture;
-    const { context, projection } = this.weights;
-    const hidden = new Array<number>(hiddenSize).fill(0);
-    for (const row of selectRows(contextTables, window)) addRow(hidden, context.values, row, 1);
-    const output = new Array<number>(outputSize).fill(0);
-    for (let unit = 0; unit < hiddenSize; unit++) {
-      if (hidden[unit] > 0) addRow(output, projection.values, unit, hidden[unit]);
-    }
-    return output;
+  ) {
+    this.matrices = mapTensors((name) => {
+      const { buffer, byteOffset, length } = weights[name].values;
+      return new Int32Array(buffer, byteOffset, length / Int32Array.BYTES_PER_ELEMENT);
+    });
+    this.scoreScale = weights.context.scale * weights.projection.scale * weights.candidate.scale;
   }
 
-  scoreCandidate(output: readonly number[], token: Token): number {
-    const { context, projection, candidate } = this.weights;
-    const { values } = candidate;
-    const size = output.length;
+  /** Returns the unscaled output vector for `window`. */
+  encodeContext(window: Window): number[] {
+    const { hiddenSize, outputSize, contextTables } = this.architecture;
+    const hidden = sumEmbeddings(
+      this.matrices.context,
+      hiddenSize,
+      selectRows(contextTables, window),
+    );
+    return sumRectifiedRows(this.matrices.projection, outputSize, hidden);
+  }
+
+  embedCandidate(token: Token): number[] {
+    const { outputSize, candidateTables } = this.architecture;
+    return sumEmbeddings(this.matrices.candidate, outputSize, selectRows(candidateTables, [token]));
+  }
+
+  scoreCandidate(output: readonly number[], embedding: readonly number[]): number {
+    const { outputSize } = this.architecture;
     let sum = 0;
-    for (const row of selectRows(this.architecture.candidateTables, [token])) {
-      const start = row * size;
-      for (let column = 0; column < size; column++) sum += output[column] * values[start + column];
-    }
-    return sum * context.scale * projection.scale * candidate.scale;
+    for (let column = 0; column < outputSize; column++) sum += output[column] * embedding[column];
+    return sum * this.scoreScale;
   }
 
   sumConjunctionWeights(indices: readonly number[]): number {
@@ -67,19 +77,4 @@ export class Model {
     for (const index of indices) sum += values[index];
     return sum * scale;
   }
-}
-
-function addRow(sums: number[], matrix: Int8Array, row: number, factor: number): void {
-  const size = sums.length;
-  const start = row * size;
-  for (let column = 0; column < size; column++) sums[column] += factor * matrix[start + column];
-}
-
-export function computeLogSoftmax(scores: readonly number[]): number[] {
-  let maximum = -Infinity;
-  for (const score of scores) maximum = Math.max(maximum, score);
-  let sum = 0;
-  for (const score of scores) sum += Math.exp(score - maximum);
-  const logSum = maximum + Math.log(sum);
-  return scores.map((score) => score - logSum);
 }

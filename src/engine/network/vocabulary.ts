@@ -1,7 +1,8 @@
 import { stripDiacritics } from '../../romanian/letters';
+import type { Sections } from '../sections';
 import { combineHash, hashText } from './hash';
 
-/** Indices into a Token. For a word outside the vocabulary, Rank to Frequency are 0. */
+/** Indices into a Token. For a word outside the vocabulary, Rank to Unigram are 0. */
 export enum Attribute {
   /** 1 for the most frequent token. */
   Rank,
@@ -13,11 +14,15 @@ export enum Attribute {
   RightClass,
   /** Logarithmic bucket of the corpus count. */
   Frequency,
+  /** Quantized conversation-weighted unigram probability. */
+  Unigram,
   Hash,
   /** Hashes of the last one, two and three letters. */
   Ending1,
   Ending2,
   Ending3,
+  /** Ending3 for a word without a tag, and otherwise 0. */
+  UntaggedEnding,
   IsCapitalized,
 }
 
@@ -29,20 +34,26 @@ export const CLASS_COUNT = 256;
 export const FREQUENCY_BUCKET_COUNT = 64;
 
 /** Parallel arrays with one entry per lower-case form, sorted by bare hash and then by rank. */
-export interface VocabularyTables {
-  readonly bareHashes: Uint32Array;
-  readonly fingerprints: Uint8Array;
-  readonly ranks: Uint16Array;
-  readonly tags: Uint16Array;
-  readonly leftClasses: Uint8Array;
-  readonly rightClasses: Uint8Array;
-  readonly frequencies: Uint8Array;
-}
+export const VOCABULARY_SECTION_TYPES = {
+  bareHashes: Uint32Array,
+  fingerprints: Uint8Array,
+  ranks: Uint16Array,
+  tags: Uint16Array,
+  leftClasses: Uint8Array,
+  rightClasses: Uint8Array,
+  frequencies: Uint8Array,
+  unigrams: Uint8Array,
+};
+
+export type VocabularyTables = Sections<typeof VOCABULARY_SECTION_TYPES>;
 
 export interface Vocabulary {
   /** Describes a word whose diacritics are known, or a marker. */
   describeToken(text: string): Token;
-  /** Describes each form that `text` has if its diacritics are ignored, most frequent first. */
+  /**
+   * Describes the one or two most frequent forms of `text` when its diacritics are ignored.
+   * Their Hash and endings are those of the bare letters.
+   */
   describeReadings(text: string): readonly Token[];
 }
 
@@ -55,26 +66,50 @@ export function getFingerprint(formHash: number): number {
   return formHash & 0xff;
 }
 
+const MIN_UNIGRAM_PROBABILITY = 1e-8;
+const UNIGRAM_STEPS_PER_NAT = 13;
+
+export function quantizeUnigram(probability: number): number {
+  return Math.round(UNIGRAM_STEPS_PER_NAT * Math.log(1 + probability / MIN_UNIGRAM_PROBABILITY));
+}
+
+/** Returns ln P(token), up to a constant. */
+export function getUnigramScore(token: Token): number {
+  return token[Attribute.Unigram] / UNIGRAM_STEPS_PER_NAT;
+}
+
 const NOT_FOUND = -1;
 
 export function openVocabulary(tables: VocabularyTables): Vocabulary {
-  const { bareHashes, fingerprints, ranks, tags, leftClasses, rightClasses, frequencies } = tables;
+  const {
+    bareHashes,
+    fingerprints,
+    ranks,
+    tags,
+    leftClasses,
+    rightClasses,
+    frequencies,
+    unigrams,
+  } = tables;
 
   function createToken(entry: number, form: string, hash: number, isCapitalized: boolean): Token {
     const isKnown = entry !== NOT_FOUND;
+    const tag = isKnown ? tags[entry] : 0;
     const ending1 = combineHash(0, form.charCodeAt(form.length - 1) || 0);
     const ending2 = combineHash(ending1, form.charCodeAt(form.length - 2) || 0);
     const ending3 = combineHash(ending2, form.charCodeAt(form.length - 3) || 0);
     return [
       isKnown ? ranks[entry] : 0,
-      isKnown ? tags[entry] : 0,
+      tag,
       isKnown ? leftClasses[entry] : 0,
       isKnown ? rightClasses[entry] : 0,
       isKnown ? frequencies[entry] : 0,
+      isKnown ? unigrams[entry] : 0,
       hash,
       ending1,
       ending2,
       ending3,
+      tag === 0 ? ending3 : 0,
       isCapitalized ? 1 : 0,
     ];
   }
@@ -104,7 +139,7 @@ export function openVocabulary(tables: VocabularyTables): Vocabulary {
   };
 }
 
-function findLowerBound(sortedValues: Uint32Array, value: number): number {
+export function findLowerBound(sortedValues: ArrayLike<number>, value: number): number {
   let low = 0;
   let high = sortedValues.length;
   while (low < high) {
