@@ -165,6 +165,13 @@ it('starts a new word after a Send that looked like lag', () => {
   expect(simulator.text).toBe('și ');
 });
 
+it('restores the first word after a Send that came without a callback', () => {
+  const { simulator, typist } = typeScenario('vin maine');
+  simulator.buffer = EMPTY_TEXT_BUFFER;
+  typist.typeText('si ');
+  expect(simulator.text).toBe('și ');
+});
+
 it('notices a Send that looked like lag', () => {
   const { simulator } = typeScenario('K', { field: { capitalization: 'sentences' } });
   simulator.replaceBuffer(EMPTY_TEXT_BUFFER);

@@ -51,7 +51,7 @@ export function adoptSnapshot(
   snapshot: TextSnapshot,
   origin: SnapshotOrigin,
 ): ShadowText {
-  const verification = selectVerification(text, origin);
+  const verification = selectVerification(text, snapshot, origin);
   return {
     ...createShadowText(snapshot),
     isSuspect: text.isSuspect && snapshot.hasText,
@@ -68,12 +68,14 @@ function requireVerification(text: ShadowText): ShadowText {
 
 function selectVerification(
   text: ShadowText,
+  { hasText }: TextSnapshot,
   { time, isChangeReported }: SnapshotOrigin,
 ): Verification {
   if (time >= text.lagEndsAt) return 'verified';
   if (isChangeReported || text.verification === 'awaitsPause') return text.verification;
   // A host that missed one insertion lags, and could seem to show the next one by coincidence.
-  return wasLastEditInsertion(text) ? 'awaitsPause' : 'awaitsInsertion';
+  // An empty field is no such sign: Send may clear it without a callback.
+  return hasText && wasLastEditInsertion(text) ? 'awaitsPause' : 'awaitsInsertion';
 }
 
 /** Whether `view` is `text`, possibly without its start. An empty side confirms no other text. */

@@ -53,8 +53,10 @@ const shortText = fc
   .array(fc.oneof(phrase, separator, fc.constantFrom(...PASTED_FRAGMENTS)), { maxLength: 6 })
   .map((fragments) => fragments.join(''));
 
-/** Sometimes longer than a snapshot. */
+// Longer than a snapshot. It does not repeat: in periodic text, a late snapshot looks current.
+const longText = heldOutSentences.slice(0, 10).flat().join(' ');
+
 export const fieldText = fc.oneof(
   { weight: 5, arbitrary: shortText },
-  { weight: 1, arbitrary: shortText.map((text) => text.repeat(40)) },
+  { weight: 1, arbitrary: shortText.map((text) => text + longText + text) },
 );
