@@ -26,7 +26,6 @@ export function HeaderLetter({ letter, isLarge }: HeaderLetterProps): ReactNode 
         textAnchor="middle"
         fontFamily={SERIF_FONT}
         fontSize={132}
-        fontWeight="bold"
         fill={colors.headerLetter}
       >
         {letter}
