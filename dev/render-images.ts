@@ -49,6 +49,7 @@ async function renderScreenshots(browser: Browser, baseURL: string): Promise<voi
   for (const { name, options, prepareScreen } of SCREENSHOTS) {
     const app = await AppDriver.create(browser, { baseURL, ...SCREEN, ...options });
     await app.openTryIt();
+    await app.assertEngineLoaded();
     await prepareScreen(app);
     // Lets the pressed state of the last control fade.
     await app.page.waitForTimeout(500);

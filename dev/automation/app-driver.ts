@@ -44,6 +44,13 @@ export class AppDriver {
     await this.getElement('key-a').waitFor();
   }
 
+  /** Without it, a timing or a screenshot could silently show the fallback keyboard. */
+  async assertEngineLoaded(): Promise<void> {
+    if (await this.getElement('bar-message').isVisible()) {
+      throw new Error('The dictionary package did not open. Run `npm run dictionary`.');
+    }
+  }
+
   async selectTab(name: string): Promise<void> {
     await this.page.getByRole('tab', { name }).tap();
   }
