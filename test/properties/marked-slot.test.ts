@@ -51,7 +51,7 @@ it('replaces the word with exactly the marked middle slot on space', () => {
 
 it('leaves the word as typed on space when no slot is marked', () => {
   assertProperty(
-    40,
+    120,
     fc.property(hostFaults, steps, lastPhrase, (faults, history, text) => {
       const { typedText, markedSlot, finishedText } = pressSpace(faults, history, text);
       fc.pre(markedSlot === undefined);
