@@ -1,4 +1,4 @@
-import { stripDiacritics } from '../../src/romanian/letters';
+import { getWordKey } from '../../src/romanian/word-key';
 import { expandDictionary } from '../hunspell';
 import { getCount, type WordCounts } from './word-counts';
 
@@ -17,16 +17,16 @@ const MISSPELLING_RATIO = 5;
 
 /** Groups the corpus words with their siblings in the spelling dictionary, without misspellings. */
 export function collectFamilies(counts: WordCounts): Families {
-  const formsByLetters = new Map<string, string[]>();
+  const formsByKey = new Map<string, string[]>();
   for (const word of counts.byWord.keys()) {
-    const letters = getLetters(word);
-    formsByLetters.set(letters, [...(formsByLetters.get(letters) ?? []), word]);
+    const key = getWordKey(word);
+    formsByKey.set(key, [...(formsByKey.get(key) ?? []), word]);
   }
 
   const flagsByForm = new Map<string, string>();
   expandDictionary((casedForm, { flags, suffix }) => {
     const form = casedForm.toLowerCase();
-    const family = formsByLetters.get(getLetters(form));
+    const family = formsByKey.get(getWordKey(form));
     if (!family) return;
     if (!family.includes(form)) family.push(form);
     const newFlags =
@@ -34,7 +34,7 @@ export function collectFamilies(counts: WordCounts): Families {
     flagsByForm.set(form, [...new Set((flagsByForm.get(form) ?? '') + newFlags)].sort().join(''));
   });
 
-  const families = [...formsByLetters.values()].map((family) => {
+  const families = [...formsByKey.values()].map((family) => {
     const dictionaryCounts = family.map((form) =>
       flagsByForm.has(form) ? getCount(counts, form) : 0,
     );
@@ -42,8 +42,4 @@ export function collectFamilies(counts: WordCounts): Families {
     return family.filter((form) => flagsByForm.has(form) || getCount(counts, form) > minimumCount);
   });
   return { families, flagsByForm };
-}
-
-function getLetters(form: string): string {
-  return stripDiacritics(form).replaceAll('-', '');
 }

@@ -12,6 +12,7 @@ import { TrainableModel, type Candidate, type Hyperparameters } from './trainabl
 import type { TrainingData } from './training-data';
 
 const SEED = 0x1b873593;
+// A schedule 1.6 times as long, with more dropout, was no better on held-out text.
 const SAMPLING: Sampling = { epochCount: 14, minimumRate: 0.2 };
 const HYPERPARAMETERS: Hyperparameters = {
   embeddingRate: 0.25,

@@ -53,8 +53,8 @@ export function selectRows(tables: readonly EmbeddingTable[], window: Window): n
   const rows: number[] = [];
   let firstRow = 0;
   for (const { slots, attribute, rowCount } of tables) {
-    for (const slot of slots) {
-      const token = window[slot];
+    for (let index = 0; index < slots.length; index++) {
+      const token = window[slots[index]];
       if (token === undefined) continue;
       const value = token[attribute];
       // A word too rare for a row of its own shares row 0 with unknown words.

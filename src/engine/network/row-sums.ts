@@ -23,10 +23,12 @@ export function sumEmbeddings(
 ): number[] {
   const stride = getEmbeddingStride(columnCount);
   const rowCount = rows.length;
+  const starts: number[] = [];
   const multipliers: number[] = [];
   let bias = 0;
   for (let index = 0; index < rowCount; index++) {
-    multipliers[index] = matrix[rows[index] * stride];
+    starts[index] = rows[index] * stride;
+    multipliers[index] = matrix[starts[index]];
     bias += multipliers[index] * ZERO_LEVEL;
   }
   const sums: number[] = [];
@@ -37,7 +39,7 @@ export function sumEmbeddings(
     let columns26 = 0;
     let columns37 = 0;
     for (let index = 0; index < rowCount; index++) {
-      const levels = matrix[rows[index] * stride + offset];
+      const levels = matrix[starts[index] + offset];
       const multiplier = multipliers[index];
       columns04 += multiplier * (levels & 0x000f000f);
       columns15 += multiplier * ((levels >> 4) & 0x000f000f);
