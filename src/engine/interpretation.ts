@@ -7,7 +7,11 @@ import { findTypedSpellings } from './candidates/spellings';
 import { findTypoCandidates } from './candidates/typos';
 import type { UserWords } from './candidates/user-words';
 import { NO_ENTRY } from './dictionary/lexicon';
-import { getUnknownWordProbability, selectConfidentCorrection } from './ranking/autocorrection';
+import {
+  getUnknownWordProbability,
+  MIN_AUTOCORRECT_RATIO,
+  selectConfidentCorrection,
+} from './ranking/autocorrection';
 import { rankCandidates, rerankCandidates, type RankedCandidate } from './ranking/rank-candidates';
 import { spellCandidate } from './ranking/spell-candidate';
 import { rankSpellings, type ScoredSpelling } from './ranking/spelling-choice';
@@ -18,7 +22,6 @@ import { P } from './tuning';
 /** A single letter, or letters that spell a word, are corrected only for a touch near a border. */
 const MIN_BORDER_TOUCH_LIKELIHOOD = P('border', 0.03);
 
-const OWN_RATIO = P('own', 20);
 export interface InterpretationRequest extends SpellingQuery {
   readonly userWords: UserWords;
   readonly restoresDiacritics: boolean;
@@ -29,14 +32,22 @@ export interface InterpretationRequest extends SpellingQuery {
 export class Interpretation {
   /** The spellings of exactly the typed letters, best first. */
   readonly spellings: readonly ScoredSpelling[];
+  /** The spellings that are Romanian lexicon words or the user's own. */
+  private readonly knownSpellings: readonly ScoredSpelling[];
+  /** Whether the letters need nothing but diacritics to be one of those. */
+  private readonly spellsKnownWord: boolean;
   private matches: readonly PrefixMatch[] | undefined;
   private corrections: readonly RankedCandidate[] | undefined;
 
   constructor(readonly request: InterpretationRequest) {
     const { context, typed, userWords } = request;
-    this.spellings = rankSpellings(
-      findTypedSpellings(context.model.lexicon, typed, userWords.spellings),
-      request,
+    const words = findTypedSpellings(context.model.lexicon, typed, userWords.spellings);
+    this.spellings = rankSpellings(words, request);
+    this.knownSpellings = this.spellings.filter(({ word }) =>
+      word.entry === NO_ENTRY ? userWords.spellings.includes(word) : !word.isForeign,
+    );
+    this.spellsKnownWord = this.knownSpellings.some(({ word }) =>
+      needsOnlyDiacritics(typed, word.form),
     );
   }
 
@@ -51,7 +62,7 @@ export class Interpretation {
       context,
       [
         ...findTypoCandidates(context, typed, this.getPrefixMatches()),
-        ...findSpaceSlipCandidates(context.model.lexicon, typed),
+        ...(this.spellsKnownWord ? [] : findSpaceSlipCandidates(context.model.lexicon, typed)),
       ],
       typed,
     ));
@@ -85,24 +96,16 @@ export class Interpretation {
   }
 
   private findCorrection(): Candidate | undefined {
-    const { context, typed, userWords } = this.request;
-    const knownSpellings = this.spellings.filter(({ word }) =>
-      word.entry === NO_ENTRY ? userWords.spellings.includes(word) : !word.isForeign,
-    );
-    if (knownSpellings.some(({ text }) => text === typed.text)) return undefined;
+    const { context, typed } = this.request;
+    if (this.knownSpellings.some(({ text }) => text === typed.text)) return undefined;
+    const corrections = this.getCorrections();
+    if (corrections.length === 0) return undefined;
 
-    const minProbability = OWN_RATIO * this.getExactProbability() + this.getUnknownProbability();
-    const correction = selectConfidentCorrection(
-      context,
-      typed,
-      this.getCorrections(),
-      minProbability,
-    );
-    const lacksOnlyDiacritics = knownSpellings.some(({ word }) =>
-      needsOnlyDiacritics(typed, word.form),
-    );
-    const minLikelihood =
-      lacksOnlyDiacritics || typed.key.length === 1 ? MIN_BORDER_TOUCH_LIKELIHOOD : 0;
+    const minProbability =
+      MIN_AUTOCORRECT_RATIO * this.getExactProbability() + this.getUnknownProbability();
+    const correction = selectConfidentCorrection(context, typed, corrections, minProbability);
+    const needsBorderTouch = this.spellsKnownWord || typed.key.length === 1;
+    const minLikelihood = needsBorderTouch ? MIN_BORDER_TOUCH_LIKELIHOOD : 0;
     return correction && correction.likelihood >= minLikelihood ? correction : undefined;
   }
 

@@ -15,9 +15,12 @@ import { P } from './tuning';
 const SLOT_COUNT = 3;
 const RERANKED_COUNT = P('nRe', 6);
 
+/** Below this share of the last slot's probability, reranking does not bring a word to the bar. */
+const MIN_CONTENDER_SHARE = P('cont', 0.3);
+
 export function listPredictions(context: SentenceContext): Suggestion[] {
   const ranked = rankCandidates(context, findPredictionCandidates(context));
-  return rerankCandidates(context, ranked, ranked.length)
+  return rerankContenders(context, ranked, ranked.length)
     .slice(0, SLOT_COUNT)
     .map(({ candidate }) => ({ text: candidate.spellings[0].form, kind: 'prediction' }));
 }
@@ -47,7 +50,7 @@ export function listSuggestions(
   const alternatives = [...completions, ...interpretation.getCorrections()].sort(
     compareByProbability,
   );
-  const ranked = [...spellings, ...rerankCandidates(context, alternatives, RERANKED_COUNT)].sort(
+  const ranked = [...spellings, ...rerankContenders(context, alternatives, RERANKED_COUNT)].sort(
     compareByProbability,
   );
 
@@ -58,6 +61,16 @@ export function listSuggestions(
     if (items.push({ text, kind: isAsTyped ? 'typed' : candidate.kind }) === SLOT_COUNT) break;
   }
   return items;
+}
+
+function rerankContenders(
+  context: SentenceContext,
+  ranked: readonly RankedCandidate[],
+  maxCount: number,
+): RankedCandidate[] {
+  const minProbability = MIN_CONTENDER_SHARE * (ranked[SLOT_COUNT - 1]?.probability ?? 0);
+  const contenders = ranked.filter(({ probability }) => probability >= minProbability);
+  return rerankCandidates(context, contenders, maxCount);
 }
 
 /** Divides the probability of the typed letters among their spellings, by score. */

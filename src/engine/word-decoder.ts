@@ -12,7 +12,7 @@ import { reviseWord } from './revision';
 import { readTypedWord } from './typed-word';
 import { P } from './tuning';
 
-/** Replaces REPLACEMENT_MARGIN for people who type their own diacritics, and inside English. */
+/** Replaces REPLACEMENT_MARGIN for people who type their own diacritics. */
 const WIDE_REPLACEMENT_MARGIN = P('wide', 20);
 
 const CONTEXT_CACHE_CAPACITY = 8;
@@ -49,7 +49,7 @@ export class WordDecoder {
         context,
         typed,
         followingTokens,
-        typedFormMargin: getTypedFormMargin(typing, context),
+        typedFormMargin: getTypedFormMargin(typing),
         userWords,
         restoresDiacritics: typing.restoresDiacritics && !token.isLocked,
         correctsTypos: typing.correctsTypos && !token.isLocked,
@@ -81,18 +81,20 @@ export class WordDecoder {
     const remove = `${word.shown} `;
     const context = this.getContext(typing.precedingText.slice(0, -remove.length));
     const followingTokens = [...tokenize(nextText).slice(1, 2), ...markers];
+    // "see you in town": between two English words, an English word goes back to how it was typed.
+    const isEnglishPhrase = [followingTokens[0], word.typed, context.tokens.at(-1)].every(
+      (token = '') => this.model.lexicon.isForeignToken(token),
+    );
     const revisedText = reviseWord(
       context,
       word,
       followingTokens,
-      getTypedFormMargin(typing, context),
+      isEnglishPhrase ? Infinity : getTypedFormMargin(typing),
     );
     return revisedText === word.shown ? undefined : { remove, insert: `${revisedText} ` };
   }
 }
 
-function getTypedFormMargin(typing: TypingContext, context: SentenceContext): number {
-  return typing.userTypesDiacritics || context.followsForeignWord
-    ? WIDE_REPLACEMENT_MARGIN
-    : REPLACEMENT_MARGIN;
+function getTypedFormMargin(typing: TypingContext): number {
+  return typing.userTypesDiacritics ? WIDE_REPLACEMENT_MARGIN : REPLACEMENT_MARGIN;
 }

@@ -1,4 +1,4 @@
-const BARE_LETTERS: Readonly<Record<string, string>> = {
+export const BARE_LETTERS: Readonly<Record<string, string>> = {
   ă: 'a',
   â: 'a',
   î: 'i',

@@ -25,6 +25,7 @@ const INPUT_PATHS = [
   'tools/english-words.ts',
   'tools/hunspell',
   'tools/statistics',
+  'tools/word-list.ts',
 ];
 
 runCommand(async () => {

@@ -13,7 +13,7 @@ export async function readPackageInputs(): Promise<PackageInputs> {
   });
   return {
     messages,
-    wordLists: await readWordLists(),
+    wordLists: readWordLists(),
     corpusCounts: readCountFiles(STATISTICS_DIRECTORY),
     networkWeights: readNetworkFile(STATISTICS_DIRECTORY),
     inflections: readInflections(),

@@ -1,10 +1,5 @@
-import path from 'node:path';
-import { isEncodableForm } from '../../src/engine/dictionary/entry';
-import { normalizeLetters } from '../../src/romanian/letters';
-import { InputError } from '../command';
-import { readRows } from '../corpus/read-rows';
 import { readEnglishWords } from '../english-words';
-import { WORD_LIST_DIRECTORY } from '../paths';
+import { readWordList } from '../word-list';
 
 export interface WordLists {
   /** Chat spellings and loans, each with the least frequency that it is given. */
@@ -18,28 +13,15 @@ export interface WordLists {
 const CHAT_WORD_FREQUENCY = 3e-6;
 const LOAN_FREQUENCY = 1.5e-6;
 
-export async function readWordLists(): Promise<WordLists> {
+export function readWordLists(): WordLists {
   const withFrequency = (words: string[], frequency: number): [string, number][] =>
     words.map((word) => [word, frequency]);
   return {
     informalWords: new Map([
-      ...withFrequency(await readWordList('loans.txt'), LOAN_FREQUENCY),
-      ...withFrequency(await readWordList('chat.txt'), CHAT_WORD_FREQUENCY),
+      ...withFrequency(readWordList('loans.txt'), LOAN_FREQUENCY),
+      ...withFrequency(readWordList('chat.txt'), CHAT_WORD_FREQUENCY),
     ]),
     englishWords: readEnglishWords(),
-    offensivePatterns: (await readWordList('offensive.txt')).map((pattern) =>
-      pattern.toLowerCase(),
-    ),
+    offensivePatterns: readWordList('offensive.txt').map((pattern) => pattern.toLowerCase()),
   };
-}
-
-async function readWordList(name: string): Promise<string[]> {
-  const words: string[] = [];
-  await readRows(path.join(WORD_LIST_DIRECTORY, name), (fields) => {
-    const word = normalizeLetters(fields.join(' '));
-    if (!isEncodableForm(word.replace(/-?\*$/, '')))
-      throw new InputError(`expected one word, found "${word}"`);
-    words.push(word);
-  });
-  return words;
 }

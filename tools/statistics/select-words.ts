@@ -86,15 +86,17 @@ function selectCaseVariants(
 
   const [nameForm, nameCount] = name;
   const nameShare = nameCount.inner / (innerTotal + 1);
-  if (!listedForms.has(lowerCaseForm)) {
+  const isListedName = listedForms.has(nameForm);
+  const isEnglish = ENGLISH_WORDS.has(lowerCaseForm);
+  // English words are capitalized in the titles and brands of the press, but not in messages.
+  if (isEnglish && !isListedName) return [[lowerCaseForm, total]];
+  if (!isEnglish && !listedForms.has(lowerCaseForm)) {
     const lowerCaseCount = variants.find(([form]) => form === lowerCaseForm)?.[1].total ?? 0;
-    // English words are capitalized in the titles and brands of the press, but not in messages.
-    const isUsuallyCapitalized =
-      nameCount.inner > 2 * lowerCaseCount && !ENGLISH_WORDS.has(lowerCaseForm);
-    const isName = listedForms.has(nameForm) || isUsuallyCapitalized;
-    return [[isName ? nameForm : lowerCaseForm, total]];
+    return [
+      [isListedName || nameCount.inner > 2 * lowerCaseCount ? nameForm : lowerCaseForm, total],
+    ];
   }
-  const minShare = listedForms.has(nameForm) ? MIN_LISTED_NAME_SHARE : MIN_UNLISTED_NAME_SHARE;
+  const minShare = isListedName ? MIN_LISTED_NAME_SHARE : MIN_UNLISTED_NAME_SHARE;
   if (nameShare < minShare) return [[lowerCaseForm, total]];
   return [
     [nameForm, total * nameShare],

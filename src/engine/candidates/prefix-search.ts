@@ -9,13 +9,7 @@ import {
 } from '../dictionary/word-graph';
 import type { LanguageModel } from '../model/language-model';
 import type { TypedWord } from '../typed-word';
-import {
-  describeLetters,
-  MAX_DISTANCE,
-  SUBSTITUTION,
-  type LetterError,
-  type TypedLetter,
-} from './typing-errors';
+import { listPossibleErrors, MAX_DISTANCE, SUBSTITUTION, type LetterError } from './typing-errors';
 import { P } from '../tuning';
 
 /** A prefix in the lexicon that all the typed letters could stand for. */
@@ -41,7 +35,8 @@ const SUFFICIENT_PROBABILITY = P('suff', 3e-11);
 /** Bounds the time of a keystroke, whatever is typed. */
 const MAX_VISIT_COUNT = P('visits', 2000);
 /** By the number of letters left: only a part of a prefix's mass goes on to match them. */
-const LOOKAHEAD_FACTORS = [1, 10, 100, 200];
+const LOOKAHEAD_FACTORS = [1, 10, 100];
+const MAX_LOOKAHEAD_FACTOR = 200;
 const EXACT_PREFIX_LENGTH = 2;
 
 export function findPrefixMatches(model: LanguageModel, typed: TypedWord): PrefixMatch[] {
@@ -61,12 +56,17 @@ class PrefixSearch {
   private visitCount = 0;
   private readonly graph: WordGraph;
   private readonly ngrams: NgramTable;
-  private readonly letters: readonly TypedLetter[];
+  /** The typed letters, then END_LABEL. */
+  private readonly labels: number[] = [];
+  private readonly errors: readonly (readonly LetterError[])[];
 
   constructor(model: LanguageModel, typed: TypedWord) {
     this.graph = model.lexicon.graph;
     this.ngrams = model.ngrams;
-    this.letters = describeLetters(typed);
+    for (let index = 0; index < typed.key.length; index++)
+      this.labels.push(typed.key.charCodeAt(index));
+    this.labels.push(END_LABEL);
+    this.errors = listPossibleErrors(typed);
   }
 
   /** Adds the matches from `minLikelihood` up to where the previous call stopped. */
@@ -86,19 +86,18 @@ class PrefixSearch {
     maxMass: number,
   ): void {
     if (++this.visitCount > MAX_VISIT_COUNT) return;
-    const letter = this.letters[index];
-    const next = this.graph.followLabel(position, letter.label);
-    if (letter.label === END_LABEL)
-      this.addMatch(position, next, likelihood, distance, isCompletable);
+    const remainingCount = this.labels.length - 1 - index;
+    const next = this.graph.followLabel(position, this.labels[index]);
+    if (remainingCount === 0) this.addMatch(position, next, likelihood, distance, isCompletable);
     else if (next)
       this.visitPosition(next, index + 1, likelihood, distance, isCompletable, maxMass);
 
+    const errors = this.errors[index];
     const minProbability =
-      this.minProbability *
-      LOOKAHEAD_FACTORS[Math.min(this.letters.length - 1 - index, LOOKAHEAD_FACTORS.length - 1)];
+      this.minProbability * (LOOKAHEAD_FACTORS[remainingCount] ?? MAX_LOOKAHEAD_FACTOR);
     let mass = -1;
-    for (let errorIndex = 0; errorIndex < letter.errors.length; errorIndex++) {
-      const error = letter.errors[errorIndex];
+    for (let errorIndex = 0; errorIndex < errors.length; errorIndex++) {
+      const error = errors[errorIndex];
       const nextLikelihood = likelihood * error.likelihood;
       if (nextLikelihood < this.minLikelihood || nextLikelihood * maxMass < minProbability) return;
       if (distance + error.distance > MAX_DISTANCE) continue;
@@ -116,42 +115,51 @@ class PrefixSearch {
     previousDistance: number,
     mass: number,
   ): void {
-    const { graph, letters } = this;
+    const { graph, labels } = this;
+    const { edges } = graph;
     const distance = previousDistance + error.distance;
     const isFirstLateError = previousDistance === 0 && index >= EXACT_PREFIX_LENGTH;
-    if (error.kind === 'insertion') {
-      this.visitPosition(position, index + 1, likelihood, distance, false, mass);
-    } else if (error.kind === 'neighbor') {
-      const next = graph.followLabel(position, error.label);
-      if (next) this.visitPosition(next, index + 1, likelihood, distance, isFirstLateError, mass);
-    } else if (error.kind === 'transposition') {
-      const middle = graph.followLabel(position, letters[index + 1].label);
-      const next = middle && graph.followLabel(middle, letters[index].label);
-      if (next) this.visitPosition(next, index + 2, likelihood, distance, false, mass);
-    } else {
-      const isSubstitution = error.kind === 'substitution';
-      const nextIndex = isSubstitution ? index + 1 : index;
-      const { edges } = graph;
+    const isCompletable =
+      isFirstLateError && (error.kind === 'neighbor' || error.kind === 'substitution');
+    const nextIndex = index + error.typedLetterCount;
+    // Most errors lead nowhere, and checking a path is much cheaper than visiting it.
+    let exactEnd = this.findExactEnd(nextIndex, likelihood, isCompletable);
+
+    if (error.kind === 'omission' || error.kind === 'substitution') {
+      // Near the root, or after another error, a second error right after this one matches too much.
+      if (!isFirstLateError) exactEnd = Math.max(exactEnd, nextIndex + 1);
       let edge = position.node;
       do {
         const label = edges[edge] & LABEL_MASK;
-        if (label === END_LABEL || label === letters[index].label) continue;
-        // Near the root, or after another error, two errors in a row would match too much.
-        if (
-          !isFirstLateError &&
-          graph.findEdge(edges[edge] >>> TARGET_SHIFT, letters[nextIndex].label) < 0
-        )
-          continue;
-        this.visitPosition(
-          graph.followEdge(position, edge),
-          nextIndex,
-          likelihood,
-          distance,
-          isSubstitution && isFirstLateError,
-          mass,
-        );
+        if (label === END_LABEL || label === labels[index]) continue;
+        if (!graph.hasPath(edges[edge] >>> TARGET_SHIFT, labels, nextIndex, exactEnd)) continue;
+        const next = graph.followEdge(position, edge);
+        this.visitPosition(next, nextIndex, likelihood, distance, isCompletable, mass);
       } while (edges[edge++] & HAS_SIBLING_FLAG);
+    } else {
+      const next = this.followIntendedLetters(error, position, index);
+      if (!next || !graph.hasPath(next.node, labels, nextIndex, exactEnd)) return;
+      this.visitPosition(next, nextIndex, likelihood, distance, isCompletable, mass);
     }
+  }
+
+  private followIntendedLetters(
+    error: LetterError,
+    position: GraphPosition,
+    index: number,
+  ): GraphPosition | undefined {
+    if (error.kind === 'insertion') return position;
+    if (error.kind === 'neighbor') return this.graph.followLabel(position, error.label);
+    const middle = this.graph.followLabel(position, this.labels[index + 1]);
+    return middle && this.graph.followLabel(middle, this.labels[index]);
+  }
+
+  /** The labels from `start` to the result must match exactly: no error there is likely enough. */
+  private findExactEnd(start: number, likelihood: number, isCompletable: boolean): number {
+    const limit = isCompletable ? this.labels.length - 1 : this.labels.length;
+    let end = start;
+    while (end < limit && likelihood * this.errors[end][0].likelihood < this.minLikelihood) end++;
+    return end;
   }
 
   private addMatch(

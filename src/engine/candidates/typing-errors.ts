@@ -10,16 +10,20 @@ export interface TypingError {
 }
 
 export interface LetterError extends TypingError {
-  readonly kind: 'neighbor' | 'transposition' | 'substitution' | 'omission' | 'insertion';
+  readonly kind: keyof typeof TYPED_LETTER_COUNTS;
+  /** The number of typed letters that the error accounts for. */
+  readonly typedLetterCount: number;
   /** For a neighbor, the letter of the key that was meant. */
   readonly label: number;
 }
 
-export interface TypedLetter {
-  readonly label: number;
-  /** What may have gone wrong at this letter, likeliest first. */
-  readonly errors: readonly LetterError[];
-}
+const TYPED_LETTER_COUNTS = {
+  omission: 0,
+  insertion: 1,
+  neighbor: 1,
+  substitution: 1,
+  transposition: 2,
+};
 
 export const MAX_DISTANCE = 2;
 
@@ -34,41 +38,38 @@ const INSERTION = createError('insertion', 1, P('eI', 1e-4));
 /** An extra touch on the key before or after it, or on a neighbor of that key. */
 const ADJACENT_INSERTION = createError('insertion', 1, P('eA', 1.5e-3));
 
-export const MISSING_SPACE: TypingError = { distance: 1, likelihood: P('eM', 1e-2) };
+export const MISSING_SPACE: TypingError = { distance: 1, likelihood: P('eM', 2e-2) };
 export const LETTER_FOR_SPACE: TypingError = {
   distance: NEIGHBOR_DISTANCE,
-  likelihood: P('eL', 1e-2),
+  likelihood: P('eL', 3e-3),
 };
 
-const WORD_END: TypedLetter = { label: END_LABEL, errors: [OMISSION] };
+/** What may have gone wrong at each typed letter, then at the word's end, likeliest first. */
+export function listPossibleErrors(typed: TypedWord): LetterError[][] {
+  const errors: LetterError[][] = [];
+  for (let index = 0; index < typed.key.length; index++)
+    errors.push(listLetterErrors(typed, index));
+  errors.push([OMISSION]);
+  return errors;
+}
 
-/** Returns one item for each typed letter, then one for the word's end. */
-export function describeLetters({ key, nearbyKeys }: TypedWord): TypedLetter[] {
-  const letters = nearbyKeys.map((neighbors, index): TypedLetter => {
-    const previousLetter = key[index - 1];
-    const nextLetter = key[index + 1];
-    const errors: LetterError[] = [];
-    let isAdjacent = key[index] === previousLetter || key[index] === nextLetter;
-    for (const { letter, cost } of neighbors) {
-      insertError(
-        errors,
-        createError(
-          'neighbor',
-          NEIGHBOR_DISTANCE,
-          NEIGHBOR_LIKELIHOOD + Math.exp(-cost),
-          letter.charCodeAt(0),
-        ),
-      );
-      isAdjacent ||= letter === previousLetter || letter === nextLetter;
-    }
-    if (nextLetter !== undefined && nextLetter !== key[index]) insertError(errors, TRANSPOSITION);
-    insertError(errors, OMISSION);
-    insertError(errors, isAdjacent ? ADJACENT_INSERTION : INSERTION);
-    insertError(errors, SUBSTITUTION);
-    return { label: key.charCodeAt(index), errors };
-  });
-  letters.push(WORD_END);
-  return letters;
+function listLetterErrors({ key, nearbyKeys }: TypedWord, index: number): LetterError[] {
+  const surroundingLetters = key.charAt(index - 1) + key.charAt(index + 1);
+  const errors: LetterError[] = [];
+  let isAdjacent = surroundingLetters.includes(key[index]);
+  for (const { letter, cost } of nearbyKeys[index]) {
+    const likelihood = NEIGHBOR_LIKELIHOOD + Math.exp(-cost);
+    insertError(
+      errors,
+      createError('neighbor', NEIGHBOR_DISTANCE, likelihood, letter.charCodeAt(0)),
+    );
+    isAdjacent ||= surroundingLetters.includes(letter);
+  }
+  if (index + 1 < key.length && key[index + 1] !== key[index]) insertError(errors, TRANSPOSITION);
+  insertError(errors, OMISSION);
+  insertError(errors, isAdjacent ? ADJACENT_INSERTION : INSERTION);
+  insertError(errors, SUBSTITUTION);
+  return errors;
 }
 
 function createError(
@@ -77,7 +78,7 @@ function createError(
   likelihood: number,
   label: number = END_LABEL,
 ): LetterError {
-  return { kind, distance, likelihood, label };
+  return { kind, typedLetterCount: TYPED_LETTER_COUNTS[kind], distance, likelihood, label };
 }
 
 /** An insertion sort: without a JIT, `Array.sort` costs several times as much on a short list. */

@@ -40,6 +40,7 @@ function createWord(entry: number, form: string, frequency: number, flags: numbe
   };
 }
 
+const KEY = /^[a-z]+$/;
 const MAX_SPELLING_COUNT = 32;
 const WORD_CACHE_CAPACITY = 1024;
 const KEY_CACHE_CAPACITY = 256;
@@ -79,7 +80,15 @@ export class Lexicon {
     return bestWord?.entry ?? this.entryCount + MARKERS.length;
   }
 
+  isForeignToken(token: string): boolean {
+    const lowerCaseToken = token.toLowerCase();
+    return this.findSpellings(getWordKey(token)).some(
+      ({ form, isForeign }) => isForeign && form === lowerCaseToken,
+    );
+  }
+
   private readSpellings(key: string): readonly Word[] {
+    if (!KEY.test(key)) return [];
     let position: GraphPosition | undefined = this.graph.root;
     for (let index = 0; position && index <= key.length; index++) {
       position = this.graph.followLabel(

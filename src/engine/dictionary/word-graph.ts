@@ -71,6 +71,16 @@ export class WordGraph {
     }
   }
 
+  /** Whether `labels` from `start` to `end` can be followed from `node`. */
+  hasPath(node: number, labels: readonly number[], start: number, end: number): boolean {
+    for (let index = start, current = node; index < end; index++) {
+      const edge = this.findEdge(current, labels[index]);
+      if (edge < 0) return false;
+      current = this.edges[edge] >>> TARGET_SHIFT;
+    }
+    return true;
+  }
+
   followEdge(position: GraphPosition, edge: number): GraphPosition {
     const value = this.edges[edge];
     return {

@@ -1,8 +1,11 @@
 import { UNSEEN_WORD_PROBABILITY, type NgramTable, type RowRange } from '../dictionary/ngram-table';
 import type { EntryRange } from '../dictionary/word-graph';
+import { memoize } from '../memoize';
 
 /** Quantization could otherwise leave a context's lower orders no probability. */
 const MIN_BACKOFF_WEIGHT = 0.002;
+
+const PROBABILITY_CACHE_CAPACITY = 128;
 
 /** The interpolated trigram distribution after two given entries. */
 export class NgramContext {
@@ -11,6 +14,10 @@ export class NgramContext {
   private readonly bigramWeight: number;
   private readonly bigrams: RowRange;
   private readonly trigrams: RowRange;
+  /** The same candidates return on each keystroke of a word. */
+  readonly getProbability = memoize(PROBABILITY_CACHE_CAPACITY, (entry: number) =>
+    this.computeProbability(entry),
+  );
 
   constructor(
     private readonly table: NgramTable,
@@ -28,7 +35,7 @@ export class NgramContext {
     return new NgramContext(this.table, this.secondEntry, entry);
   }
 
-  getProbability(entry: number): number {
+  private computeProbability(entry: number): number {
     const table = this.table;
     return (
       table.getProbability(table.findRow(this.trigrams, entry)) +

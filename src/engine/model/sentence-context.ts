@@ -10,7 +10,7 @@ import { NgramContext } from './ngram-context';
 export class SentenceContext {
   readonly ngrams: NgramContext;
   readonly isSentenceStart: boolean;
-  readonly followsForeignWord: boolean;
+
   private scoreAffinity: AffinityScorer | undefined;
   private readonly networkProbabilities = new Map<number, number>();
 
@@ -24,11 +24,13 @@ export class SentenceContext {
         tokens[index] ?? SENTENCE_BOUNDARY,
         tokens[index - 1] === SENTENCE_BOUNDARY,
       );
-    const lastEntry = findEntry(tokens.length - 1);
-    this.ngrams = new NgramContext(model.ngrams, findEntry(tokens.length - 2), lastEntry);
+
+    this.ngrams = new NgramContext(
+      model.ngrams,
+      findEntry(tokens.length - 2),
+      findEntry(tokens.length - 1),
+    );
     this.isSentenceStart = tokens[tokens.length - 1] === SENTENCE_BOUNDARY;
-    this.followsForeignWord =
-      lastEntry < lexicon.entryCount && lexicon.getWord(lastEntry).isForeign;
   }
 
   /** The trigram probability, which is cheap enough for every candidate. */

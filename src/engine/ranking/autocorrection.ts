@@ -8,7 +8,7 @@ import { rerankCandidates, type RankedCandidate } from './rank-candidates';
 import { P } from '../tuning';
 
 const MAX_AUTOCORRECT_DISTANCE = 1.5;
-const MIN_AUTOCORRECT_RATIO = 20;
+export const MIN_AUTOCORRECT_RATIO = 20;
 const RERANKED_COUNT = 3;
 /** The network seldom raises a probability further, so a weaker correction is not reranked. */
 const MAX_NETWORK_FACTOR = 8;

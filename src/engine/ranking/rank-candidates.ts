@@ -6,7 +6,7 @@ import { getFormLikelihood } from './form-likelihood';
 
 import { P } from '../tuning';
 /** The affinity model's share in its mixture with the trigrams. */
-const NETWORK_SHARE = P('aff', 0.5);
+const NETWORK_SHARE = P('aff', 0.65);
 
 export interface RankedCandidate {
   readonly candidate: Candidate;

@@ -1,12 +1,7 @@
 import { applyCasing } from '../../romanian/casing';
 import type { Word } from '../dictionary/lexicon';
 import { getFormLikelihood } from './form-likelihood';
-import {
-  scoreNextToken,
-  scoreWithAffinity,
-  scoreWithChooser,
-  type SpellingQuery,
-} from './spelling-evidence';
+import { scoreNextToken, scoreWithChooser, type SpellingQuery } from './spelling-evidence';
 import { P } from '../tuning';
 
 /*
@@ -20,18 +15,15 @@ const FREQUENCY_WEIGHT = P('wF', -0.8);
 const TRIGRAM_WEIGHT = P('wL', 0.5);
 const NEXT_TOKEN_WEIGHT = P('wR', 0.5);
 const CHOOSER_WEIGHT = P('wN', 2);
-const AFFINITY_WEIGHT = P('wA', 1);
 const TYPING_WEIGHT = P('wT', 2.4);
 
 /** Divides a score to give a log-probability on the scale of the other candidates. */
-export const SCORE_TEMPERATURE = P('temp', 4.5);
+export const SCORE_TEMPERATURE = P('temp', 3.8);
 
 /** The lead, in nats, that a spelling needs over a typed form that is itself a word. */
 export const REPLACEMENT_MARGIN = 1;
 /** The lead that a name needs over the common word with the same letters. */
-const CAPITALIZATION_MARGIN = P('capM', 6);
-/** The affinity model is the slowest evidence, so it judges only spellings this close to the best. */
-const CLOSE_SCORE_GAP = P('gap', 7);
+const CAPITALIZATION_MARGIN = P('capM', 1.5);
 
 export interface ScoredSpelling {
   readonly word: Word;
@@ -49,44 +41,23 @@ export function rankSpellings(spellings: readonly Word[], query: SpellingQuery):
       score: 0,
     }));
   }
-  return rescoreCloseSpellings(scoreSpellings(spellings, query).sort(compareByScore), query);
-}
-
-function scoreSpellings(spellings: readonly Word[], query: SpellingQuery): ScoredSpelling[] {
   const { context, typed } = query;
   const estimates = spellings.map((word) => context.estimateProbability(word));
   const chooserScores = scoreWithChooser(spellings, estimates, query);
   const nextTokenScores = scoreNextToken(spellings, query);
-  return spellings.map((word, index) => {
-    const text = applyCasing(word.form, typed.casing);
-    const logProbability =
-      FREQUENCY_WEIGHT * Math.log(word.frequency) +
-      TRIGRAM_WEIGHT * Math.log(estimates[index]) +
-      NEXT_TOKEN_WEIGHT * nextTokenScores[index] +
-      CHOOSER_WEIGHT * chooserScores[index] +
-      TYPING_WEIGHT * Math.log(getFormLikelihood(context, typed, word));
-    let score = Math.log(word.frequency) + CONTEXT_WEIGHT * logProbability;
-    if (text === typed.text) score += query.typedFormMargin;
-    if (word.isProperNoun && typed.casing === 'lower') score -= CAPITALIZATION_MARGIN;
-    return { word, text, score };
-  });
-}
-
-function rescoreCloseSpellings(ranked: ScoredSpelling[], query: SpellingQuery): ScoredSpelling[] {
-  const leader = ranked[0];
-  const isClose = ({ score }: ScoredSpelling): boolean => leader.score - score < CLOSE_SCORE_GAP;
-  if (!isClose(ranked[1])) return ranked;
-
-  const leaderAffinity = scoreWithAffinity(leader.word, query);
-  return ranked
-    .map((spelling) => {
-      if (spelling === leader || !isClose(spelling)) return spelling;
-      const lead = scoreWithAffinity(spelling.word, query) - leaderAffinity;
-      return { ...spelling, score: spelling.score + CONTEXT_WEIGHT * AFFINITY_WEIGHT * lead };
+  return spellings
+    .map((word, index) => {
+      const text = applyCasing(word.form, typed.casing);
+      const logProbability =
+        FREQUENCY_WEIGHT * Math.log(word.frequency) +
+        TRIGRAM_WEIGHT * Math.log(estimates[index]) +
+        NEXT_TOKEN_WEIGHT * nextTokenScores[index] +
+        CHOOSER_WEIGHT * chooserScores[index] +
+        TYPING_WEIGHT * Math.log(getFormLikelihood(context, typed, word));
+      let score = Math.log(word.frequency) + CONTEXT_WEIGHT * logProbability;
+      if (text === typed.text) score += query.typedFormMargin;
+      if (word.isProperNoun && typed.casing === 'lower') score -= CAPITALIZATION_MARGIN;
+      return { word, text, score };
     })
-    .sort(compareByScore);
-}
-
-function compareByScore(a: ScoredSpelling, b: ScoredSpelling): number {
-  return b.score - a.score;
+    .sort((a, b) => b.score - a.score);
 }

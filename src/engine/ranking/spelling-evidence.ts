@@ -68,11 +68,3 @@ export function scoreNextToken(
       : [lexicon.findTokenEntry(token, false)];
   return spellings.map((word) => Math.log(context.estimateProbabilityAfter(word, nextEntries)));
 }
-
-/** The affinity model's log-probability of `word` and the next token, up to a constant. */
-export function scoreWithAffinity(word: Word, { context, followingTokens }: SpellingQuery): number {
-  const logProbability = Math.log(context.getNetworkProbability(word));
-  if (followingTokens.length === 0) return logProbability;
-  const scoreAffinity = context.model.network.createAffinityScorer([...context.tokens, word.form]);
-  return logProbability + scoreAffinity(followingTokens[0]);
-}
