@@ -4,7 +4,7 @@ import { COUNT_GROUPS, type CountGroup } from '../statistics/count-groups';
 import type { CorpusCounts } from '../statistics/count-files';
 import { countNgrams } from '../statistics/ngram-counter';
 import type { NgramCounts } from '../statistics/ngram-counts';
-import { isSentenceInitial } from '../statistics/read-tokens';
+import { isSentenceInitial } from '../corpus/read-tokens';
 import { Vocabulary } from '../statistics/vocabulary';
 import { estimateUnseenFrequencies, type Inflections } from './inflections';
 import { TextGroup, type GroupWeights } from './text-group';

@@ -7,7 +7,7 @@ import {
   TAG_COUNT,
   type VocabularyTables,
 } from '../../src/engine/network/vocabulary';
-import type { ProgressListener } from './corpus';
+import type { ProgressListener } from '../corpus/read-tokens';
 import type { Families } from './families';
 import { induceWordClasses, type TaggedWord } from './word-classes';
 import { getCount, getProbability, type WordCounts } from './word-counts';

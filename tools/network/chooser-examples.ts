@@ -10,7 +10,7 @@ import { stripDiacritics } from '../../src/romanian/letters';
 import { isMarker, LITERAL } from '../../src/romanian/tokenizer';
 import { sum } from '../collections';
 import { getFrequencyBucket } from './build-vocabulary';
-import type { Random } from './random';
+import type { Random } from '../random';
 import { getLowerCaseId, memoizeByTokenId } from './token-ids';
 import type { TrainingData } from './training-data';
 import { getCount, type WordCounts } from './word-counts';

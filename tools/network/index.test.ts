@@ -31,7 +31,7 @@ async function trainOnSentences(sentences: string[], fractions: number[] = []) {
   writeFileSync(path.join(directory, 'sources.tsv'), 'file\tgroup\ntext.tsv\ttalk\n');
   return trainNetwork({
     sources: await listSources(directory),
-    isHeldOut: (_, { text }) => text === HELD_OUT_SENTENCE,
+    isExcluded: (_, { text }) => text === HELD_OUT_SENTENCE,
     onProgress: (fraction) => fractions.push(fraction),
   });
 }

@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 import { writeWeights } from '../../src/engine/network/format';
 import type { ModelWeights } from '../../src/engine/network/model';
 import { sum } from '../collections';
-import type { Corpus, ProgressListener } from './corpus';
+import type { Corpus, ProgressListener } from '../corpus/read-tokens';
 import { prepareTrainingData, type TrainingData } from './training-data';
 import type { TrainingJob, WorkerMessage } from './worker';
 

@@ -1,6 +1,6 @@
 import type { Heap, Vector } from './heap';
 import type { Kernels } from './kernels';
-import type { Random } from './random';
+import type { Random } from '../random';
 
 const INITIAL_SQUARED_NORM = 1;
 

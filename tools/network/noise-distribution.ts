@@ -1,5 +1,5 @@
 import { findLowerBound, type Token, type Vocabulary } from '../../src/engine/network/vocabulary';
-import type { Random } from './random';
+import type { Random } from '../random';
 import { memoizeByTokenId } from './token-ids';
 import { getProbability, type WordCounts } from './word-counts';
 

@@ -1,3 +1,4 @@
+import type { Source } from '../corpus/sources';
 import type { WordCounts } from './word-counts';
 
 export const IN_DOMAIN_RELEVANCE = 1;
@@ -6,6 +7,11 @@ const MAX_RELEVANCE = 0.5;
 const STEEPNESS = 8;
 const MIDPOINT = 0.15;
 const PSEUDO_COUNT = 1;
+
+/** Conversation in idiomatic Romanian, which is what the keyboard should sound like. */
+export function isInDomain(source: Source): boolean {
+  return source.group === 'talk' && !/machine.translat/i.test(source.origin);
+}
 
 /**
  * Rates how much a sentence resembles the in-domain text, by the mean log-ratio of its unigram

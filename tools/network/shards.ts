@@ -2,13 +2,12 @@ import { appendFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   countSourceBytes,
-  isInDomain,
   readTrainingTokens,
   type Corpus,
   type ProgressListener,
-} from './corpus';
-import { createRandom, shuffleInPlace, type Random } from './random';
-import { IN_DOMAIN_RELEVANCE, measureRelevance } from './relevance';
+} from '../corpus/read-tokens';
+import { createRandom, shuffleInPlace, type Random } from '../random';
+import { IN_DOMAIN_RELEVANCE, isInDomain, measureRelevance } from './relevance';
 import { createTokenEncoder } from './token-ids';
 import type { WordCounts } from './word-counts';
 

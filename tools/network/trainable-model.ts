@@ -5,7 +5,7 @@ import type { Window } from '../../src/engine/network/window';
 import type { Heap, Vector } from './heap';
 import { Matrix } from './matrix';
 import { quantizeEmbeddings, quantizeToInt8 } from './quantize';
-import type { Random } from './random';
+import type { Random } from '../random';
 
 export interface Hyperparameters {
   readonly embeddingRate: number;

@@ -1,7 +1,7 @@
 import type { VocabularyTables } from '../../src/engine/network/vocabulary';
 import { InputError } from '../command';
 import { buildVocabulary } from './build-vocabulary';
-import type { Corpus, ProgressListener } from './corpus';
+import type { Corpus, ProgressListener } from '../corpus/read-tokens';
 import { collectFamilies, type Families } from './families';
 import { writeShards } from './shards';
 import { countWords, type WordCounts } from './word-counts';

@@ -1,7 +1,7 @@
 import { CLASS_COUNT, TAG_COUNT } from '../../src/engine/network/vocabulary';
 import { clusterHistograms, type Histogram } from './cluster';
-import type { ProgressListener } from './corpus';
-import { createRandom } from './random';
+import type { ProgressListener } from '../corpus/read-tokens';
+import { createRandom } from '../random';
 import { sampleSentences } from './shards';
 import { memoizeByTokenId } from './token-ids';
 import type { WordCounts } from './word-counts';

@@ -1,4 +1,6 @@
-import { isInDomain, readTrainingTokens, type Corpus, type ProgressListener } from './corpus';
+import { readTrainingTokens, type Corpus, type ProgressListener } from '../corpus/read-tokens';
+import { copyText, dropRarerHalf } from '../corpus/word-table';
+import { isInDomain } from './relevance';
 
 export interface Count {
   all: number;
@@ -38,7 +40,7 @@ export async function countWords(
         total.all++;
         total.inDomain += inDomain;
       }
-      if (byWord.size > MAX_WORD_COUNT) dropRarerHalf(byWord);
+      if (byWord.size > MAX_WORD_COUNT) dropRarerHalf(byWord, (count) => count.all);
     },
     onProgress,
   );
@@ -56,14 +58,4 @@ export function getProbability({ byWord, total }: WordCounts, word: string): num
 
 export function getCount({ byWord }: WordCounts, word: string): number {
   return byWord.get(word)?.all ?? 0;
-}
-
-/** In V8 a substring keeps its parent alive, so a long-lived key would retain a whole file chunk. */
-export function copyText(text: string): string {
-  return Buffer.from(text).toString();
-}
-
-function dropRarerHalf(byWord: Map<string, Count>): void {
-  const median = Float64Array.from(byWord.values(), (count) => count.all).sort()[byWord.size >> 1];
-  for (const [word, count] of byWord) if (count.all <= median) byWord.delete(word);
 }

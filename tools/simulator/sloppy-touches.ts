@@ -1,6 +1,6 @@
 import { createKeyboard, splitGraphemes } from '../../src/keyboard';
 import { clamp, getCenter } from '../../src/keyboard/layout/geometry';
-import { createRandom } from '../network/random';
+import { createRandom } from '../random';
 import { getElement } from './scene-queries';
 import { Simulator } from './simulator';
 import type { Offset } from './typist';

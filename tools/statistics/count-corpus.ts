@@ -1,9 +1,9 @@
-import { sum } from '../collections';
+import { readTrainingTokens, type ProgressListener } from '../corpus/read-tokens';
 import type { Source } from '../corpus/sources';
 import type { CorpusCounts } from './count-files';
 import { COUNT_GROUPS, getCountGroup, type CountGroup } from './count-groups';
 import { countNgrams } from './ngram-counter';
-import { readTokens } from './read-tokens';
+import { createRepeatDetector } from './repeat-detector';
 import { selectWords } from './select-words';
 import { Vocabulary } from './vocabulary';
 import { WordCounter } from './word-counter';
@@ -22,28 +22,30 @@ const PASS_COUNT = 2;
 export async function countCorpus(
   sources: readonly Source[],
   listedForms: ReadonlySet<string>,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressListener,
 ): Promise<CorpusCounts> {
-  const totalByteCount = PASS_COUNT * sum(sources.map((source) => source.byteCount));
-  let readByteCount = 0;
-  const onRead = (byteCount: number): void => {
-    readByteCount += byteCount;
-    onProgress(readByteCount / totalByteCount);
+  const readPass = (
+    passIndex: number,
+    onTokens: (tokens: string[], source: Source) => void,
+  ): Promise<void> => {
+    const isRepeat = createRepeatDetector();
+    return readTrainingTokens(
+      { sources, isExcluded: (_, { text }) => isRepeat(text) },
+      onTokens,
+      (fraction) => onProgress((passIndex + fraction) / PASS_COUNT),
+    );
   };
 
   const wordCounter = new WordCounter();
-  await readTokens(sources, (tokens) => wordCounter.addTokens(tokens), onRead);
+  await readPass(0, (tokens) => wordCounter.addTokens(tokens));
   const words = selectWords(wordCounter.counts, listedForms);
   wordCounter.counts.clear();
 
   const vocabulary = new Vocabulary(words);
   const ngrams = await countNgrams(
     (onSentence) =>
-      readTokens(
-        sources,
-        (tokens, source) =>
-          onSentence(vocabulary.encodeTokens(tokens), COUNT_GROUPS.indexOf(getCountGroup(source))),
-        onRead,
+      readPass(1, (tokens, source) =>
+        onSentence(vocabulary.encodeTokens(tokens), COUNT_GROUPS.indexOf(getCountGroup(source))),
       ),
     {
       vocabularySize: vocabulary.forms.length,

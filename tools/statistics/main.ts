@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { SingleBar } from 'cli-progress';
 import { InputError, resolveArgumentPath, runCommand } from '../command';
 import { isHeldOut } from '../corpus/read-corpus';
+import type { ProgressListener } from '../corpus/read-tokens';
 import { encodeSourceTable, getProjectSource, listSources, type Source } from '../corpus/sources';
 import { expandDictionary } from '../hunspell';
 import { trainNetwork } from '../network';
@@ -41,7 +42,8 @@ runCommand(async () => {
     const weights = await showProgress('Training', (onProgress) =>
       trainNetwork({
         sources: [...sources, getProjectSource()],
-        isHeldOut: (source, sentence) => source.path === PROJECT_CORPUS_PATH && isHeldOut(sentence),
+        isExcluded: (source, sentence) =>
+          source.path === PROJECT_CORPUS_PATH && isHeldOut(sentence),
         onProgress,
       }),
     );
@@ -74,7 +76,7 @@ function readListedForms(): Set<string> {
 
 async function showProgress<Result>(
   label: string,
-  run: (onProgress: (fraction: number) => void) => Promise<Result>,
+  run: (onProgress: ProgressListener) => Promise<Result>,
 ): Promise<Result> {
   const bar = new SingleBar({
     format: `${label} [{bar}] {percentage}% {duration_formatted}`,

@@ -1,5 +1,5 @@
 import { MARKERS, SENTENCE_BOUNDARY } from '../../src/romanian/tokenizer';
-import { isSentenceInitial } from './read-tokens';
+import { isSentenceInitial } from '../corpus/read-tokens';
 
 /** The markers have the first ids, and words follow UNKNOWN_ID. */
 export const SENTENCE_BOUNDARY_ID = MARKERS.indexOf(SENTENCE_BOUNDARY);

@@ -1,5 +1,6 @@
 import { isMarker } from '../../src/romanian/tokenizer';
-import { isSentenceInitial } from './read-tokens';
+import { isSentenceInitial } from '../corpus/read-tokens';
+import { copyText, dropRarerHalf } from '../corpus/word-table';
 
 export interface WordCount {
   total: number;
@@ -22,21 +23,12 @@ export class WordCounter {
       count.total++;
       if (!isSentenceInitial(tokens, index)) count.inner++;
     });
-    if (this.counts.size > this.capacity) this.dropRareWords();
+    if (this.counts.size > this.capacity) dropRarerHalf(this.counts, ({ total }) => total);
   }
 
   private insertWord(word: string): WordCount {
     const count = { total: 0, inner: 0 };
-    // V8 keeps a whole file chunk alive for as long as a substring of it is, so store a copy.
-    this.counts.set(Buffer.from(word).toString(), count);
+    this.counts.set(copyText(word), count);
     return count;
-  }
-
-  private dropRareWords(): void {
-    for (let limit = 1; this.counts.size > this.capacity / 2; limit *= 2) {
-      for (const [word, { total }] of this.counts) {
-        if (total <= limit) this.counts.delete(word);
-      }
-    }
   }
 }

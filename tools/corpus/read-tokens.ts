@@ -1,20 +1,22 @@
-import { tokenize } from '../../src/romanian/tokenizer';
+import { SENTENCE_BOUNDARY, tokenize } from '../../src/romanian/tokenizer';
 import { sum } from '../collections';
-import { readCorpus, type Sentence } from '../corpus/read-corpus';
-import type { Source } from '../corpus/sources';
+import { readCorpus, type Sentence } from './read-corpus';
+import type { Source } from './sources';
 
 export interface Corpus {
   readonly sources: readonly Source[];
   /** Selects the sentences that training must not see. */
-  readonly isHeldOut: (source: Source, sentence: Sentence) => boolean;
+  readonly isExcluded: (source: Source, sentence: Sentence) => boolean;
 }
 
 /** Receives the completed fraction of a step, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+const HTML_ENTITY = /&#?\w+;/g;
+
 /** Streams the tokens of every training sentence. */
 export async function readTrainingTokens(
-  { sources, isHeldOut }: Corpus,
+  { sources, isExcluded }: Corpus,
   onTokens: (tokens: string[], source: Source) => void,
   onProgress: ProgressListener,
 ): Promise<void> {
@@ -24,7 +26,8 @@ export async function readTrainingTokens(
     await readCorpus(
       source.path,
       (sentence) => {
-        if (!isHeldOut(source, sentence)) onTokens(tokenize(sentence.text), source);
+        if (!isExcluded(source, sentence))
+          onTokens(tokenize(sentence.text.replace(HTML_ENTITY, ' ')), source);
       },
       (byteCount) => {
         readByteCount += byteCount;
@@ -38,7 +41,6 @@ export function countSourceBytes(sources: readonly Source[]): number {
   return sum(sources.map((source) => source.byteCount));
 }
 
-/** Conversation in idiomatic Romanian, which is what the keyboard should sound like. */
-export function isInDomain(source: Source): boolean {
-  return source.group === 'talk' && !/machine.translat/i.test(source.origin);
+export function isSentenceInitial(tokens: readonly string[], index: number): boolean {
+  return tokens[index - 1] === SENTENCE_BOUNDARY;
 }
