@@ -17,10 +17,9 @@ import { spellCandidate } from './ranking/spell-candidate';
 import { rankSpellings, type ScoredSpelling } from './ranking/spelling-choice';
 import type { SpellingQuery } from './ranking/spelling-evidence';
 import { keepsTypedCapitals, needsOnlyDiacritics } from './typed-word';
-import { P } from './tuning';
 
 /** A single letter, or letters that spell a word, are corrected only for a touch near a border. */
-const MIN_BORDER_TOUCH_LIKELIHOOD = P('border', 0.03);
+const MIN_BORDER_TOUCH_LIKELIHOOD = 0.03;
 
 export interface InterpretationRequest extends SpellingQuery {
   readonly userWords: UserWords;

@@ -2,12 +2,11 @@ import type { PrefixMatch } from './candidates/prefix-search';
 import { END_LABEL } from './dictionary/entry';
 import { LABEL_MASK } from './dictionary/word-graph';
 import type { SentenceContext } from './model/sentence-context';
-import { P } from './tuning';
 
 const LETTER_COUNT = 26;
 const FIRST_LETTER_LABEL = 'a'.charCodeAt(0);
 /** A reading less likely than this, relative to the typed one, hardly moves the result. */
-const MIN_MATCH_SHARE = P('nlShare', 0.1);
+const MIN_MATCH_SHARE = 0.1;
 
 /** The distribution of the next letter, over the prefixes that the letters so far could be. */
 export function computeNextLetterProbabilities(

@@ -5,10 +5,9 @@ import { getWordKey } from '../romanian/word-key';
 import type { SentenceContext } from './model/sentence-context';
 import { rankSpellings } from './ranking/spelling-choice';
 import { keepsTypedHyphens, readTypedWord } from './typed-word';
-import { P } from './tuning';
 
 /** The lead that another spelling needs over the one on the screen. */
-const REVISION_MARGIN = P('revM', 1);
+const REVISION_MARGIN = 1;
 
 /** The best spelling of a finished word, now that the tokens after it are known. */
 export function reviseWord(

@@ -11,12 +11,11 @@ import {
 import { spellCandidate } from './ranking/spell-candidate';
 import { SCORE_TEMPERATURE } from './ranking/spelling-choice';
 
-import { P } from './tuning';
 const SLOT_COUNT = 3;
-const RERANKED_COUNT = P('nRe', 6);
+const RERANKED_COUNT = 6;
 
 /** Below this share of the last slot's probability, reranking does not bring a word to the bar. */
-const MIN_CONTENDER_SHARE = P('cont', 0.3);
+const MIN_CONTENDER_SHARE = 0.3;
 
 export function listPredictions(context: SentenceContext): Suggestion[] {
   const ranked = rankCandidates(context, findPredictionCandidates(context));

@@ -10,10 +10,9 @@ import { readSentenceContext, type SentenceContext } from './model/sentence-cont
 import { REPLACEMENT_MARGIN } from './ranking/spelling-choice';
 import { reviseWord } from './revision';
 import { readTypedWord } from './typed-word';
-import { P } from './tuning';
 
 /** Replaces REPLACEMENT_MARGIN for people who type their own diacritics. */
-const WIDE_REPLACEMENT_MARGIN = P('wide', 20);
+const WIDE_REPLACEMENT_MARGIN = 20;
 
 const CONTEXT_CACHE_CAPACITY = 8;
 

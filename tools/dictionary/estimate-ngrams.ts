@@ -1,12 +1,11 @@
 import { sum } from '../collections';
 import type { TextGroup } from './text-group';
 import type { UnigramModel } from './unigram-model';
-import { P } from '../../src/engine/tuning';
 
 /** What modified Kneser-Ney smoothing subtracts from a count of 1, 2, and 3 or more. */
-const DISCOUNTS = [P('d1', 0.65), P('d2', 1), P('d3', 1.3)];
+const DISCOUNTS = [0.65, 1, 1.3];
 /** A group's weight in a context grows with this power of its count there. */
-const EVIDENCE_EXPONENT = P('beta', 0.45);
+const EVIDENCE_EXPONENT = 0.45;
 
 export interface NgramEstimate {
   /** Absent in a bigram. */

@@ -4,10 +4,9 @@ import { PrunedTable } from '../statistics/pruned-table';
 import { estimateNgrams } from './estimate-ngrams';
 import type { TextGroup } from './text-group';
 import type { UnigramModel } from './unigram-model';
-import { P } from '../../src/engine/tuning';
 
 /** Sets the package's size: an n-gram costs about 6 bytes. */
-const MAX_NGRAM_COUNT = P('ngrams', 1_100_000);
+const MAX_NGRAM_COUNT = 1_100_000;
 const NO_WORD = 2 ** 32 - 1;
 
 interface MutableNode extends NgramNode {

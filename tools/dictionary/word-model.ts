@@ -10,15 +10,14 @@ import { estimateUnseenFrequencies, type Inflections } from './inflections';
 import { TextGroup, type GroupWeights } from './text-group';
 import { UnigramModel } from './unigram-model';
 import type { WordLists } from './word-lists';
-import { P } from '../../src/engine/tuning';
 
 const GROUP_WEIGHTS: Readonly<Record<CountGroup | 'messages', GroupWeights>> = {
-  messages: { share: P('sm', 0.25), contextWeight: P('wm', 3), predictsNames: true },
-  humanTalk: { share: P('st', 0.2), contextWeight: P('wt', 8), predictsNames: false },
-  machineTalk: { share: P('sx', 0.12), contextWeight: P('wx', 3), predictsNames: false },
-  prose: { share: P('sp', 0.43), contextWeight: 1, predictsNames: true },
+  messages: { share: 0.25, contextWeight: 3, predictsNames: true },
+  humanTalk: { share: 0.2, contextWeight: 8, predictsNames: false },
+  machineTalk: { share: 0.12, contextWeight: 3, predictsNames: false },
+  prose: { share: 0.43, contextWeight: 1, predictsNames: true },
 };
-const MAX_UNSEEN_FORM_COUNT = P('unseen', 60_000);
+const MAX_UNSEEN_FORM_COUNT = 60_000;
 
 export interface WordModelInputs {
   readonly corpusCounts: CorpusCounts;

@@ -4,14 +4,13 @@ import type { SentenceContext } from '../model/sentence-context';
 import { keepsTypedHyphens, type TypedWord } from '../typed-word';
 import type { Candidate } from './candidate';
 import type { PrefixMatch } from './prefix-search';
-import { P } from '../tuning';
 
-const COMPLETION_COUNT = P('nComp', 6);
-const PREDICTION_COUNT = P('nPred', 8);
+const COMPLETION_COUNT = 6;
+const PREDICTION_COUNT = 8;
 /** The lexicon is ordered by plain letters, so typed marks filter a wider selection. */
 const MARKED_PREFIX_COMPLETION_COUNT = 32;
 /** A bound from the start lets the search skip nearly all blocks of a long list. */
-const MIN_PREDICTION_PROBABILITY = P('minPred', 2e-3);
+const MIN_PREDICTION_PROBABILITY = 2e-3;
 const MAX_UNSEEN_COMPLETION_COUNT = 12;
 
 interface RankedEntry {

@@ -10,7 +10,6 @@ import {
 import type { LanguageModel } from '../model/language-model';
 import type { TypedWord } from '../typed-word';
 import { listPossibleErrors, MAX_DISTANCE, SUBSTITUTION, type LetterError } from './typing-errors';
-import { P } from '../tuning';
 
 /** A prefix in the lexicon that all the typed letters could stand for. */
 export interface PrefixMatch {
@@ -24,16 +23,16 @@ export interface PrefixMatch {
 }
 
 /** A path is abandoned when it cannot reach this share of the best match's probability. */
-const BEAM_RATIO = P('beam', 5e-3);
-const MIN_MATCH_PROBABILITY = P('minPath', 3e-13);
+const BEAM_RATIO = 5e-3;
+const MIN_MATCH_PROBABILITY = 3e-13;
 /** How far the words that merely start with a prefix count toward its probability. */
-const COMPLETION_SHARE = P('cshare', 0.1);
+const COMPLETION_SHARE = 0.1;
 /** Admits any single error, and touches that landed near a border on top of it. */
 const SINGLE_ERROR_LIKELIHOOD = SUBSTITUTION.likelihood;
 /** Multiple errors are searched for only when no match reaches this probability. */
-const SUFFICIENT_PROBABILITY = P('suff', 3e-11);
+const SUFFICIENT_PROBABILITY = 3e-11;
 /** Bounds the time of a keystroke, whatever is typed. */
-const MAX_VISIT_COUNT = P('visits', 2000);
+const MAX_VISIT_COUNT = 2000;
 /** By the number of letters left: only a part of a prefix's mass goes on to match them. */
 const LOOKAHEAD_FACTORS = [1, 10, 100];
 const MAX_LOOKAHEAD_FACTOR = 200;

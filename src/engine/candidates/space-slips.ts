@@ -5,12 +5,11 @@ import { LETTER_FOR_SPACE, MISSING_SPACE, type TypingError } from './typing-erro
 import { isCorrectionTarget } from './typos';
 import { getWordKey } from '../../romanian/word-key';
 import { stripDiacritics } from '../../romanian/letters';
-import { P } from '../tuning';
 
 /** The letters above the space bar on every QWERTY layout. */
 const LETTERS_NEAR_SPACE = 'xcvbnm';
 /** Almost any string divides into two rare words, so each part must be a common one. */
-const MIN_PART_FREQUENCY = P('slipFreq', 1e-6);
+const MIN_PART_FREQUENCY = 1e-6;
 const MIN_SHORT_PART_FREQUENCY = 5e-5;
 const MAX_SHORT_PART_LENGTH = 2;
 

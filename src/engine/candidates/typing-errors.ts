@@ -1,6 +1,5 @@
 import { END_LABEL } from '../dictionary/entry';
 import type { TypedWord } from '../typed-word';
-import { P } from '../tuning';
 
 export interface TypingError {
   /** What the error adds to the weighted edit distance. */
@@ -29,19 +28,19 @@ export const MAX_DISTANCE = 2;
 
 const NEIGHBOR_DISTANCE = 0.5;
 /** The chance of aiming at a neighboring key by mistake, wherever the finger then lands. */
-const NEIGHBOR_LIKELIHOOD = P('eN', 3e-3);
+const NEIGHBOR_LIKELIHOOD = 3e-3;
 
-export const SUBSTITUTION = createError('substitution', 1, P('eS', 5e-5));
-const TRANSPOSITION = createError('transposition', 0.7, P('eT', 3e-3));
-const OMISSION = createError('omission', 1, P('eO', 2e-3));
-const INSERTION = createError('insertion', 1, P('eI', 1e-4));
+export const SUBSTITUTION = createError('substitution', 1, 5e-5);
+const TRANSPOSITION = createError('transposition', 0.7, 3e-3);
+const OMISSION = createError('omission', 1, 2e-3);
+const INSERTION = createError('insertion', 1, 1e-4);
 /** An extra touch on the key before or after it, or on a neighbor of that key. */
-const ADJACENT_INSERTION = createError('insertion', 1, P('eA', 1.5e-3));
+const ADJACENT_INSERTION = createError('insertion', 1, 1.5e-3);
 
-export const MISSING_SPACE: TypingError = { distance: 1, likelihood: P('eM', 2e-2) };
+export const MISSING_SPACE: TypingError = { distance: 1, likelihood: 2e-2 };
 export const LETTER_FOR_SPACE: TypingError = {
   distance: NEIGHBOR_DISTANCE,
-  likelihood: P('eL', 3e-3),
+  likelihood: 3e-3,
 };
 
 /** What may have gone wrong at each typed letter, then at the word's end, likeliest first. */

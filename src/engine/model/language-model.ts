@@ -17,15 +17,6 @@ export function openLanguageModel(buffer: ArrayBuffer): LanguageModel {
     lexicon: new Lexicon(sections),
     ngrams: new NgramTable(sections, sections.unigramIndex),
     letterCosts: sections.letterCosts,
-    network: tryNetwork(sections.networkWeights), // TUNING
+    network: openNetwork(sections.networkWeights),
   };
-}
-// TUNING
-function tryNetwork(bytes: Uint8Array): Network {
-  try {
-    return openNetwork(bytes);
-  } catch {
-    (globalThis as { NONET?: boolean }).NONET = true;
-    return { scoreForms: (q) => q.forms.map(() => 0), createAffinityScorer: () => () => 0 };
-  }
 }

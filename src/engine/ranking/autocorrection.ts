@@ -5,7 +5,6 @@ import { getKeyProbability } from '../dictionary/letter-model';
 import type { SentenceContext } from '../model/sentence-context';
 import type { TypedWord } from '../typed-word';
 import { rerankCandidates, type RankedCandidate } from './rank-candidates';
-import { P } from '../tuning';
 
 const MAX_AUTOCORRECT_DISTANCE = 1.5;
 export const MIN_AUTOCORRECT_RATIO = 20;
@@ -14,14 +13,14 @@ const RERANKED_COUNT = 3;
 const MAX_NETWORK_FACTOR = 8;
 
 /** The share of words that the lexicon lacks, by how they are typed. */
-const UNKNOWN_WORD_RATE = P('uW', 0.001);
-const UNKNOWN_NAME_RATE = P('uN', 1);
-const UNKNOWN_ACRONYM_RATE = P('uA', 0.3);
+const UNKNOWN_WORD_RATE = 0.001;
+const UNKNOWN_NAME_RATE = 1;
+const UNKNOWN_ACRONYM_RATE = 0.3;
 const ALPHABET_SIZE = 26;
 /** Below 1, because long new words reuse whole stems, which letter trigrams cannot see. */
-const LETTER_MODEL_WEIGHT = P('uE', 0.7);
+const LETTER_MODEL_WEIGHT = 0.7;
 /** People cut words short on purpose: "prob", "facult". */
-const TRUNCATION_RATE = P('uT', 2e-4);
+const TRUNCATION_RATE = 2e-4;
 
 /** Lengthened words ("daaa", "bunaa") and laughter ("hahah"). */
 const EXPRESSIVE_SPELLING = /(.)\1\1|^[aeiou]?(h+[aeiou]+){2,}h*$/;

@@ -1,12 +1,11 @@
 import type { Word } from '../dictionary/lexicon';
 import type { SentenceContext } from '../model/sentence-context';
 import { keepsTypedDiacritics, type TypedWord } from '../typed-word';
-import { P } from '../tuning';
 
-const OMITTED_HYPHEN_LIKELIHOOD = P('lHy', 0.3);
-const OMITTED_CAPITAL_LIKELIHOOD = P('lCap', 0.3);
-const LOWER_CASE_ACRONYM_LIKELIHOOD = P('lAcr', 0.01);
-const CAPITALIZED_COMMON_WORD_LIKELIHOOD = P('lCom', 0.03);
+const OMITTED_HYPHEN_LIKELIHOOD = 0.3;
+const OMITTED_CAPITAL_LIKELIHOOD = 0.3;
+const LOWER_CASE_ACRONYM_LIKELIHOOD = 0.01;
+const CAPITALIZED_COMMON_WORD_LIKELIHOOD = 0.03;
 const WRONG_DIACRITIC_LIKELIHOOD = 0.002;
 
 /** P(the typed capitals, diacritics and hyphens | the user means `word`). */

@@ -4,9 +4,8 @@ import type { SentenceContext } from '../model/sentence-context';
 import type { TypedWord } from '../typed-word';
 import { getFormLikelihood } from './form-likelihood';
 
-import { P } from '../tuning';
 /** The affinity model's share in its mixture with the trigrams. */
-const NETWORK_SHARE = P('aff', 0.65);
+const NETWORK_SHARE = 0.65;
 
 export interface RankedCandidate {
   readonly candidate: Candidate;

@@ -2,7 +2,6 @@ import { applyCasing } from '../../romanian/casing';
 import type { Word } from '../dictionary/lexicon';
 import { getFormLikelihood } from './form-likelihood';
 import { scoreNextToken, scoreWithChooser, type SpellingQuery } from './spelling-evidence';
-import { P } from '../tuning';
 
 /*
  * score = ln(frequency) + CONTEXT_WEIGHT · logProbability
@@ -11,19 +10,19 @@ import { P } from '../tuning';
  * frequency term in place. The other terms already hold the frequency, so its weight is negative.
  */
 const CONTEXT_WEIGHT = 1.5;
-const FREQUENCY_WEIGHT = P('wF', -0.8);
-const TRIGRAM_WEIGHT = P('wL', 0.5);
-const NEXT_TOKEN_WEIGHT = P('wR', 0.5);
-const CHOOSER_WEIGHT = P('wN', 2);
-const TYPING_WEIGHT = P('wT', 2.4);
+const FREQUENCY_WEIGHT = -0.8;
+const TRIGRAM_WEIGHT = 0.5;
+const NEXT_TOKEN_WEIGHT = 0.5;
+const CHOOSER_WEIGHT = 2;
+const TYPING_WEIGHT = 2.4;
 
 /** Divides a score to give a log-probability on the scale of the other candidates. */
-export const SCORE_TEMPERATURE = P('temp', 3.8);
+export const SCORE_TEMPERATURE = 3.8;
 
 /** The lead, in nats, that a spelling needs over a typed form that is itself a word. */
 export const REPLACEMENT_MARGIN = 1;
 /** The lead that a name needs over the common word with the same letters. */
-const CAPITALIZATION_MARGIN = P('capM', 1.5);
+const CAPITALIZATION_MARGIN = 1.5;
 
 export interface ScoredSpelling {
   readonly word: Word;
