@@ -14,6 +14,8 @@ import { readTypedWord } from './typed-word';
 /** Replaces REPLACEMENT_MARGIN for people who type their own diacritics. */
 const WIDE_REPLACEMENT_MARGIN = 20;
 
+/** A revision of the previous word does not make a spelling win that is rarer than this. */
+const MIN_RIVAL_FREQUENCY_SHARE = 0.005;
 const CONTEXT_CACHE_CAPACITY = 8;
 
 export interface WordDecision {
@@ -57,7 +59,7 @@ export class WordDecoder {
     };
 
     const decision = decideAfter(typing.precedingText);
-    if (decision.interpretation.spellings.length < 2) return decision;
+    if (!dependsOnContext(decision.interpretation)) return decision;
     // "aceasta problema": once the first word is revised, the second has a new context.
     const revision = this.findRevision(
       typing,
@@ -92,6 +94,13 @@ export class WordDecoder {
     );
     return revisedText === word.shown ? undefined : { remove, insert: `${revisedText} ` };
   }
+}
+
+function dependsOnContext({ spellings }: Interpretation): boolean {
+  return spellings.some(
+    ({ word }, index) =>
+      index > 0 && word.frequency >= MIN_RIVAL_FREQUENCY_SHARE * spellings[0].word.frequency,
+  );
 }
 
 function getTypedFormMargin(typing: TypingContext): number {

@@ -2,7 +2,7 @@ import { MAX_CONTEXT_LENGTH } from '../../contract/engine';
 import { normalizeLetters } from '../../romanian/letters';
 import { SENTENCE_BOUNDARY, tokenize } from '../../romanian/tokenizer';
 import { NO_ENTRY, type Word } from '../dictionary/lexicon';
-import type { AffinityScorer } from '../network';
+import type { AffinityScorer, FormQuery } from '../network';
 import type { LanguageModel } from './language-model';
 import { NgramContext } from './ngram-context';
 
@@ -11,6 +11,7 @@ export class SentenceContext {
   readonly ngrams: NgramContext;
   readonly isSentenceStart: boolean;
 
+  private readonly formScores = new Map<string, number[]>();
   private scoreAffinity: AffinityScorer | undefined;
   private readonly networkProbabilities = new Map<number, number>();
 
@@ -46,6 +47,16 @@ export class SentenceContext {
       word.entry === NO_ENTRY ? this.model.lexicon.findTokenEntry(word.form, false) : word.entry;
     const ngrams = this.ngrams.appendEntry(entry);
     return nextEntries.reduce((total, nextEntry) => total + ngrams.getProbability(nextEntry), 0);
+  }
+
+  /** The form chooser's log-probabilities. Finishing a word repeats its last keystroke's query. */
+  scoreForms(query: Omit<FormQuery, 'precedingTokens'>): number[] {
+    const key = JSON.stringify(query);
+    const scores =
+      this.formScores.get(key) ??
+      this.model.network.scoreForms({ ...query, precedingTokens: this.tokens });
+    this.formScores.set(key, scores);
+    return scores;
   }
 
   /** The affinity model's probability, which knows about agreement and the wider context. */

@@ -36,8 +36,7 @@ export function scoreWithChooser(
     );
   });
   const forms = [...estimatesByForm.keys()];
-  const logProbabilities = context.model.network.scoreForms({
-    precedingTokens: context.tokens,
+  const logProbabilities = context.scoreForms({
     forms,
     isCapitalized: typed.casing !== 'lower',
     followingTokens,
