@@ -1,4 +1,5 @@
 import type { Suggestion } from '../contract/engine';
+import { applyCasing } from '../romanian/casing';
 import { hasDiacritic, stripDiacritics } from '../romanian/letters';
 import type { Candidate } from './candidates/candidate';
 import { findPrefixMatches, type PrefixMatch } from './candidates/prefix-search';
@@ -7,6 +8,7 @@ import { findTypedSpellings } from './candidates/spellings';
 import { findTypoCandidates } from './candidates/typos';
 import type { UserWords } from './candidates/user-words';
 import { NO_ENTRY } from './dictionary/lexicon';
+import { isLearnable } from './learnability';
 import {
   getUnknownWordProbability,
   MIN_AUTOCORRECT_RATIO,
@@ -83,7 +85,8 @@ export class Interpretation {
   /** What finishing the word replaces it with, or undefined if it stays as typed. */
   findReplacement(): Suggestion | undefined {
     const { typed, correctsTypos, restoresDiacritics } = this.request;
-    if (hasDiacritic(typed.text) || typed.text.endsWith('-')) return undefined;
+    if (hasDiacritic(typed.text) || typed.text.endsWith('-') || this.isLearnedWord())
+      return undefined;
     const correction =
       correctsTypos && typed.casing !== 'mixed' ? this.findCorrection() : undefined;
     if (correction) {
@@ -92,6 +95,15 @@ export class Interpretation {
     }
     const text = restoresDiacritics ? this.findRestoredText() : typed.text;
     return text === typed.text ? undefined : { text, kind: 'diacritic' };
+  }
+
+  /** A contact named "Sotia" is a user word too, but must not keep "soția" from its diacritic. */
+  private isLearnedWord(): boolean {
+    const { context, typed, userWords } = this.request;
+    const isUserWord = userWords.spellings.some(
+      ({ form }) => applyCasing(form, typed.casing) === typed.text,
+    );
+    return isUserWord && isLearnable(context.model.lexicon, typed.text);
   }
 
   private findCorrection(): Candidate | undefined {

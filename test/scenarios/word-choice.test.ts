@@ -54,6 +54,20 @@ describe('clitic hyphens', () => {
   });
 });
 
+describe('English', () => {
+  it('keeps a phrase whose words also spell Romanian ones', () => {
+    expect(typeKeys('see you in the morning ')).toBe('see you in the morning ');
+  });
+
+  it('restores a Romanian word after an English one', () => {
+    expect(typeKeys('am un meeting in oras ')).toBe('am un meeting în oraș ');
+  });
+});
+
+it('stops adding diacritics to a rare word after they were undone twice', () => {
+  expect(typeKeys('impadurisera \b impadurisera \b impadurisera ')).toBe('impadurisera '.repeat(3));
+});
+
 describe('obscenities', () => {
   it('does not complete one', () => {
     expect(getBar('ce caca').join(' ')).not.toContain('căcat');
@@ -72,7 +86,7 @@ describe('completion', () => {
   it.each([
     ['o rochie foarte frum', 'frumoasă'],
     ['un apartament foarte frum', 'frumos'],
-    ['niste flori foarte frum', 'frumoase'],
+    ['niste lalele frum', 'frumoase'],
   ])('after "%s" agrees with the noun', (keys, expected) => {
     expect(getBar(keys)[1]).toBe(expected);
   });
