@@ -28,6 +28,21 @@ it('keeps a touch on the border of a key on that key', () => {
   expect(replayJson({ keys: 'mzqg', offsets, field: 'password' }).text).toBe('mzqg');
 });
 
+it.each([
+  [-0.5, -0.5],
+  [-0.5, 0.5],
+  [0.5, -0.5],
+  [0.5, 0.5],
+])('keeps the offset [%d, %d] on keys of every width', (dx, dy) => {
+  const keys = 'a, b. 1?#\n';
+  const offsets = Array.from(keys, () => [dx, dy]);
+  expect(replayJson({ keys, offsets, field: 'password' }).text).toBe(keys);
+});
+
+it('ignores a byte order mark and a carriage return', () => {
+  expect(replayLine(engine, '\ufeff{"keys":"da"}\r')).toBe('{"text":"da"}');
+});
+
 it('pastes a character that has no key', () => {
   expect(replayJson({ keys: 'é\u015f日🫱🏻‍🫲🏿' }).text).toBe('é\u015f日🫱🏻‍🫲🏿');
 });

@@ -24,6 +24,11 @@ const CONTROL_KEY_IDS: ReadonlyMap<string, string> = new Map([
 const ROMANIAN_LETTER = /^[a-zăâîșț]$/i;
 const EMOJI_PART = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\u20e3/u;
 
+function insetBorderOffset(offset: number): number {
+  const isOnBorder = Math.abs(offset) > BORDER_OFFSET && Math.abs(offset) <= 0.5;
+  return isOnBorder ? Math.sign(offset) * BORDER_OFFSET : offset;
+}
+
 /** Types as a person would: it reads the scene, and touches what it shows. */
 export class Typist {
   private readonly simulator: Simulator;
@@ -75,14 +80,14 @@ export class Typist {
   }
 
   locateElement(id: string, [dx, dy]: Offset = CENTER): Point {
-    const center = getCenter(getElement(this.simulator.scene, id).frame);
+    const { frame } = getElement(this.simulator.scene, id);
+    const center = getCenter(frame);
     if (dx === 0 && dy === 0) return center;
-    const pitch = this.measurePitch();
-    const limit = (offset: number): number =>
-      Math.abs(offset) > BORDER_OFFSET && Math.abs(offset) <= 0.5
-        ? Math.sign(offset) * BORDER_OFFSET
-        : offset;
-    return { x: center.x + limit(dx) * pitch.x, y: center.y + limit(dy) * pitch.y };
+    const pitch = this.measurePitch(frame.width);
+    return {
+      x: center.x + insetBorderOffset(dx) * pitch.x,
+      y: center.y + insetBorderOffset(dy) * pitch.y,
+    };
   }
 
   private typeLetter(letter: string, offset: Offset): void {
@@ -93,10 +98,11 @@ export class Typist {
     if (!this.tapCharacter(letter, offset)) this.chooseAlternate(letter);
   }
 
-  /** Calls `type` on the current layer, then on the others, until it returns true. */
-  private searchLayers(type: () => boolean): boolean {
+  /** Calls `tryTyping` on the current layer, then on the others, until it returns true. */
+  private searchLayers(tryTyping: () => boolean): boolean {
     return (
-      type() || ['numbers', 'symbols', 'letters'].some((layer) => this.showLayer(layer) && type())
+      tryTyping() ||
+      ['numbers', 'symbols', 'letters'].some((layer) => this.showLayer(layer) && tryTyping())
     );
   }
 
@@ -155,10 +161,15 @@ export class Typist {
     return getListElements(this.simulator.scene).find((element) => element.id === id);
   }
 
-  private measurePitch(): Point {
+  /** Returns the pitch of the letter keys, or the key's own if `keyWidth` is less than theirs. */
+  private measurePitch(keyWidth: number): Point {
     const frames = this.simulator.scene.keys.map(({ frame }) => frame);
     const secondRowIndex = frames.findIndex(({ y }) => y > frames[0].y);
-    return { x: frames[1].x - frames[0].x, y: frames[secondRowIndex].y - frames[0].y };
+    const gapX = frames[1].x - frames[0].x - frames[0].width;
+    return {
+      x: Math.min(keyWidth, frames[0].width) + gapX,
+      y: frames[secondRowIndex].y - frames[0].y,
+    };
   }
 
   private lowerFinger(point: Point, milliseconds: number): void {
