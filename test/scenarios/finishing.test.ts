@@ -11,7 +11,13 @@ describe('finishing a word', () => {
     ['keeps a word typed with a diacritic', 'sfârsit ', 'sfârsit '],
     ['keeps an opening quotation mark', '„maine ', '„mâine '],
     ['works between single quotes', "'maine' ", "'mâine' "],
+    ['works between curly single quotes', '‘maine’ ', '‘mâine’ '],
+    ['works at the end of a quoted phrase', "'vin maine' ", "'vin mâine' "],
+    ['leaves an elided word after a closed quotation', "'da' pan' la ", "'da' pan' la "],
     ['works after a comma without a space', 'da,maine ', 'da,mâine '],
+    ['works directly before an emoticon', 'maine=)) ', 'mâine=)) '],
+    ['works on both sides of a plus sign', 'maine+poimaine ', 'mâine+poimâine '],
+    ['works on both sides of an ampersand', 'maine&poimaine ', 'mâine&poimâine '],
     ['leaves a common word that is also a name', 'un brad ', 'un brad '],
     ['restores a host with its clitics', 'da-mi-l ducandu-se ', 'dă-mi-l ducându-se '],
     ['supplies a missing hyphen', 'nam ', 'n-am '],
@@ -81,6 +87,10 @@ describe('undo', () => {
     ['protects the restored word', 'si \b \b ', 'si '],
     ['protects the restored word when it is retyped', 'si \b\b\bsi ', 'si '],
     ['protects it only in that spot', 'si \b si ', 'si și '],
+    ['protects it after its space is deleted', 'si \b \b\bi ', 'si '],
+    ['protects it after its punctuation is deleted', 'si,\b\b\bi ', 'si '],
+    ['does not protect the word after the kept punctuation', 'si,\bsi ', 'si,și '],
+    ['does not protect the word on the next line', 'si\n\bsi ', 'si\nși '],
   ])('%s', (_, keys, expected) => {
     expect(typeKeys(keys)).toBe(expected);
   });
@@ -145,6 +155,8 @@ describe('literals', () => {
     'stefan_tanase ',
     'tara2 ',
     '2tari ',
+    '.sedinta ',
+    'sedinta%20noua ',
     'https://example.org/si?tara=in ',
   ])('%j stays as typed', (keys) => {
     expect(typeKeys(keys)).toBe(keys);
@@ -153,10 +165,32 @@ describe('literals', () => {
   it.each([
     'stefan.tanase@example.org ',
     'Stefan.Tanase.Ionut@example.org ',
+    'stefan+sedinta@example.org ',
+    'Stefan.Tanase92 ',
     'sedinta.pdf ',
+    'Sedinta.PDF ',
+    'Sedinta.Docx ',
+    'sedinta(1).pdf ',
+    'sedinta=maine ',
     'sedinte/maine/tara ',
   ])('the start of %j is rolled back', (keys) => {
     expect(typeKeys(keys)).toBe(keys);
+  });
+
+  it('a deleted space does not end the rollback', () => {
+    expect(typeKeys('stefan. \btanase@example.org')).toBe('stefan.tanase@example.org');
+  });
+
+  it('an undo of the second part does not end the rollback of the first', () => {
+    expect(typeKeys('Stefan.Maine.\bIon@example.org')).toBe('Stefan.Maine.Ion@example.org');
+  });
+
+  it('a revision by the start of a file name is rolled back', () => {
+    expect(typeKeys('la scoala mea.pdf ')).toBe(`${typeKeys('la scoala ')}mea.pdf `);
+  });
+
+  it('a part typed in front of an existing address stays', () => {
+    expect(typeKeys('stefan.', { after: 'tanase@example.org' })).toBe('stefan.tanase@example.org');
   });
 
   it('one slash between two words is no address', () => {

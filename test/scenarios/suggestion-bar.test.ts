@@ -69,6 +69,9 @@ describe('a tapped suggestion', () => {
     ['can be followed by a double space', 'frum', '  ', 'frumos. '],
     ['keeps an opening quotation mark', '„frum', '', '„frumos '],
     ['keeps an opening bracket', '(frum', ')', '(frumos)'],
+    ['gives its space up to a closing straight quote', '"e frum', '"', '"e frumos"'],
+    ['gives its space up to a closing apostrophe', "'e frum", "'", "'e frumos'"],
+    ['keeps its space before an opening straight quote', '"da" frum', '"', '"da" frumos "'],
     ['is undone by backspace', 'frum', '\b', 'frum'],
   ])('%s', (_, keysBefore, keysAfter, expected) => {
     const { simulator, typist } = typeScenario(keysBefore);

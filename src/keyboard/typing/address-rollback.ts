@@ -2,13 +2,12 @@
 
 import type { Edit } from '../../contract/edit';
 import type { FinishedWord } from '../../contract/engine';
-import { getTrailingChunk, isAddress } from '../../romanian/literals';
+import { getTrailingChunk, isAddress, isAddressSeparator } from '../../romanian/literals';
 import type { KeyboardState, StepContext } from '../state';
 import { applyEdit } from '../text/text-edits';
 import type { Editor } from './editor';
 import { uncountLastWord } from './learning';
 
-const ADDRESS_SEPARATORS = ['.', ':', '/'];
 const MAX_ROLLBACK_COUNT = 4;
 
 /** Returns the editor's rollbacks after `separator` finished a word. */
@@ -17,7 +16,7 @@ export function trackAddressRollbacks(
   separator: string,
   { edit }: FinishedWord,
 ): readonly Edit[] {
-  if (!ADDRESS_SEPARATORS.includes(separator)) return [];
+  if (!isAddressSeparator(separator)) return [];
   const rollback = { remove: edit.insert, insert: edit.remove + separator };
   return [...addressRollbacks, rollback].slice(-MAX_ROLLBACK_COUNT);
 }

@@ -1,4 +1,4 @@
-import { getTrailingChunk } from '../../romanian/literals';
+import { getTrailingChunk, isAddressSeparator } from '../../romanian/literals';
 import { getTrailingWord } from '../../romanian/words';
 import type { KeyboardState, StepContext } from '../state';
 import { getLastGrapheme, splitGraphemes } from '../text/graphemes';
@@ -25,14 +25,24 @@ export function deleteWord(state: KeyboardState, context: StepContext): Keyboard
 }
 
 function undoReplacement(state: KeyboardState, context: StepContext): KeyboardState | null {
-  const restoredWord = state.editor.undoableWord;
-  const edit = restoredWord === null ? null : context.engine?.undo();
+  const { undoableWord: restoredWord, beforeSeparator } = state.editor;
+  if (restoredWord === null) return null;
+  const edit = context.engine?.undo();
   const text = edit ? applyEdit(state.editor.text, edit, context) : null;
   if (text === null) return null;
-  return setEditor(uncountLastWord(state, context.time), {
+
+  const addressRollbacks = beforeSeparator?.addressRollbacks ?? [];
+  const nextState = uncountLastWord(state, context.time);
+  if (text.before.endsWith(restoredWord)) {
+    const composition = { keystrokes: [], isEdited: true, restoredWord };
+    return setEditor(nextState, { ...EMPTY_EDITOR, text, composition, addressRollbacks });
+  }
+  // The undo kept the separator, so the cursor is past the restored word.
+  return setEditor(nextState, {
     ...EMPTY_EDITOR,
     text,
-    composition: { keystrokes: [], isEdited: true, restoredWord },
+    addressRollbacks: isAddressSeparator(text.before.slice(-1)) ? addressRollbacks : [],
+    beforeSeparator: { restoredWord, addressRollbacks },
   });
 }
 
@@ -44,8 +54,15 @@ function deleteGrapheme(state: KeyboardState, context: StepContext): KeyboardSta
     return setEditor(state, { ...editor, text, composition, undoableWord: null });
   }
 
-  const { countedWord } = editor;
-  const nextState = setEditor(state, { ...EMPTY_EDITOR, text, countedWord });
+  const { countedWord, beforeSeparator } = editor;
+  const restoredWord = beforeSeparator?.restoredWord ?? null;
+  const nextState = setEditor(state, {
+    ...EMPTY_EDITOR,
+    text,
+    composition: { keystrokes: [], isEdited: false, restoredWord },
+    countedWord,
+    addressRollbacks: beforeSeparator?.addressRollbacks ?? [],
+  });
   const isBackInCountedWord = countedWord !== null && getTrailingWord(text.before) === countedWord;
   return isBackInCountedWord ? uncountLastWord(nextState, context.time) : nextState;
 }

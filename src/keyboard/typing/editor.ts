@@ -19,9 +19,17 @@ export interface Editor {
   readonly countedWord: string | null;
   /** Reverse the changes in the current chunk, oldest first, should it prove to be an address. */
   readonly addressRollbacks: readonly Edit[];
+  /** Set while the last edit was a separator. */
+  readonly beforeSeparator: SeparatorCheckpoint | null;
 }
 
-export type LastSpace =
+/** The state that a separator cleared, and that deleting the separator restores. */
+interface SeparatorCheckpoint {
+  readonly restoredWord: Composition['restoredWord'];
+  readonly addressRollbacks: Editor['addressRollbacks'];
+}
+
+type LastSpace =
   { readonly source: 'key'; readonly time: number } | { readonly source: 'suggestion' };
 
 export const EMPTY_EDITOR: Editor = {
@@ -32,7 +40,12 @@ export const EMPTY_EDITOR: Editor = {
   revisableWord: null,
   countedWord: null,
   addressRollbacks: [],
+  beforeSeparator: null,
 };
+
+export function createCheckpoint({ composition, addressRollbacks }: Editor): SeparatorCheckpoint {
+  return { restoredWord: composition.restoredWord, addressRollbacks };
+}
 
 /** Stores an editor whose text has changed, and sets shift for the new text. */
 export function setEditor(state: KeyboardState, editor: Editor): KeyboardState {

@@ -1,8 +1,9 @@
+import { getLeadingChunk, isAddress, isAddressSeparator } from '../../romanian/literals';
 import type { KeyboardState, StepContext } from '../state';
 import { applyEdit, insertText } from '../text/text-edits';
 import { trackAddressRollbacks } from './address-rollback';
 import { getCurrentWord, type CurrentWord } from './current-word';
-import { EMPTY_EDITOR, setEditor } from './editor';
+import { createCheckpoint, EMPTY_EDITOR, setEditor } from './editor';
 import { learnFromWord } from './learning';
 
 /** Inserts `separator`, and lets the engine decide the final form of the word before it. */
@@ -11,7 +12,9 @@ export function finishWord(
   separator: string,
   context: StepContext,
 ): KeyboardState {
-  const word = getCurrentWord(state);
+  const isAddressPrefix =
+    isAddressSeparator(separator) && isAddress(getLeadingChunk(state.editor.text.after));
+  const word = isAddressPrefix ? null : getCurrentWord(state);
   const isAtWordEnd = word !== null && word.token.text !== '' && word.tail === '';
   const nextState = isAtWordEnd
     ? replaceWord(state, word, { separator, chosenText: word.expansion }, context)
@@ -42,6 +45,7 @@ export function replaceWord(
     revisableWord:
       isAutomatic && ending.separator === ' ' ? { typed: token.text, shown: result.text } : null,
     addressRollbacks: trackAddressRollbacks(state.editor, ending.separator, result),
+    beforeSeparator: createCheckpoint(state.editor),
   });
   const wasTyped = state.editor.composition.isEdited;
   return wasTyped ? learnFromWord(nextState, word, result, context.time) : nextState;
@@ -57,7 +61,8 @@ function insertSeparator(
     ...EMPTY_EDITOR,
     text: { ...insertText(text, separator, context), isSuspect: false },
     countedWord,
-    // The scheme of "https://" may still have to be rolled back.
-    addressRollbacks: separator === '/' ? addressRollbacks : [],
+    // The first word of "https://" or "sedinta(1)." may still have to be rolled back.
+    addressRollbacks: isAddressSeparator(separator) ? addressRollbacks : [],
+    beforeSeparator: createCheckpoint(state.editor),
   });
 }

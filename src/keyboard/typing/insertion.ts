@@ -10,7 +10,7 @@ import { appendKeystroke } from './composition';
 import { resetEditor, setEditor } from './editor';
 import { finishWord } from './finish-word';
 import { getTypingPolicy } from './policy';
-import { closesQuotedWord, isSeparator, startsWithClosingPunctuation } from './punctuation';
+import { closesQuotation, isSeparator, startsWithClosingPunctuation } from './punctuation';
 import { applyShift, getShiftMode } from './shift';
 
 const DOUBLE_SPACE_MS = 600;
@@ -25,7 +25,7 @@ export function typeCharacter(
   const nearbyKeys = getNearbyKeys(getLayout(state), character.toLowerCase(), point);
   const nextState =
     replaceSuggestionSpace(state, character, context) ??
-    (isSeparator(character) || closesQuotedWord(state.editor.text.before, character)
+    (isSeparator(character) || closesQuotation(state.editor.text.before, character)
       ? finishWord(state, character, context)
       : extendWord(state, character, nearbyKeys, context));
 
@@ -66,6 +66,7 @@ function extendWord(
     text: insertText(editor.text, character, context),
     composition: appendKeystroke(editor.composition, nearbyKeys),
     lastSpace: null,
+    beforeSeparator: null,
   });
   return rollBackAddress(nextState, context);
 }
@@ -77,7 +78,11 @@ function replaceSuggestionSpace(
   context: StepContext,
 ): KeyboardState | null {
   if (state.editor.lastSpace?.source !== 'suggestion') return null;
-  if (character !== '-' && !startsWithClosingPunctuation(character)) return null;
+  const attachesToWord =
+    character === '-' ||
+    startsWithClosingPunctuation(character) ||
+    closesQuotation(state.editor.text.before, character);
+  if (!attachesToWord) return null;
   const text = applyEdit(state.editor.text, { remove: ' ', insert: character }, context);
   return text === null ? null : resetEditor(state, text);
 }

@@ -1,17 +1,21 @@
 import { isLiteralCharacter } from '../../romanian/literals';
-import { getTrailingWord, isJoiner, isLetter } from '../../romanian/words';
+import { isJoiner, isLetter } from '../../romanian/words';
 
 const CLOSING_PUNCTUATION = /^[.,!?;:…)\]}”»]/;
-const WORD_START = /(?:^|[\s„“«([{])["'*–—-]?$/;
+const WORD_START = /(?:^|[\s„“«([{])["'‘*–—-]?$/;
+// An apostrophe may also start a word ('neața), so its quotation cannot outlast the sentence.
+const OPEN_SINGLE_QUOTATION = /(?:^|[\s,:„“«"([{])['‘][^\s\d'‘’][^'‘’.!?\n]*$/;
+const OPEN_DOUBLE_QUOTATION = /(?:^|[\s:([{])"[^\s"][^"\n]*$/;
 
 /** Whether typing `character` finishes the word before it. */
 export function isSeparator(character: string): boolean {
   return !isLetter(character) && !isJoiner(character) && !isLiteralCharacter(character);
 }
 
-/** Whether `character` is the apostrophe that ends 'word', and so is no part of the word. */
-export function closesQuotedWord(before: string, character: string): boolean {
-  return character === "'" && before.endsWith(`'${getTrailingWord(before)}`);
+/** Whether `character` is an apostrophe or straight quote that ends a quotation in `before`. */
+export function closesQuotation(before: string, character: string): boolean {
+  if (character === '"') return OPEN_DOUBLE_QUOTATION.test(before);
+  return (character === "'" || character === '’') && OPEN_SINGLE_QUOTATION.test(before);
 }
 
 /** Whether `text` starts with punctuation that follows a word without a space. */

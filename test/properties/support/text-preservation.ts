@@ -50,9 +50,9 @@ export class TextPreservationChecker {
     this.lastEdit = { prefix, result: editedBuffer.before };
   }
 
-  /** A chunk with '.', ':' or '/' may prove to be an address, which reverts its corrections. */
+  /** A chunk with an address separator may prove to be an address, which reverts its corrections. */
   private getPrefixForTyping(before: string): ProtectedPrefix {
-    const mayRollBack = /[.:/]/.test(getTrailingChunk(before));
+    const mayRollBack = /[.:/=+&()]/.test(getTrailingChunk(before));
     if (mayRollBack && this.lastEdit?.result === before) return this.lastEdit.prefix;
 
     // Punctuation may replace one space.
