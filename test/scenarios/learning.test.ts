@@ -155,11 +155,17 @@ describe('with 2,000 learned words', () => {
   });
 });
 
+it('learns no part of an address that is recognized late', () => {
+  const scenario = typeScenario('Qzxv.Wqkj.Ion@example.org '.repeat(2));
+  expect(readLearnedWords(scenario)).toEqual([]);
+});
+
 describe("the phone's lexicon", () => {
   function typeWithLexicon(keys: string): Scenario {
     const scenario = startScenario();
     const entries = [
       { userInput: 'vmd', documentText: 'vin mai devreme' },
+      { userInput: '(c)', documentText: '©' },
       { userInput: '@@', documentText: 'ana@example.org' },
       { userInput: 'Zgâmboiu', documentText: 'Zgâmboiu' },
     ];
@@ -173,6 +179,8 @@ describe("the phone's lexicon", () => {
     ['Vmd.', 'Vin mai devreme.'],
     ['vmd \b ', 'vmd '],
     ['@@ ', 'ana@example.org '],
+    ['(c) ', '© '],
+    ['(c) \b ', '(c) '],
     ['zgamboiu ', 'Zgâmboiu '],
   ])('turns %j into %j', (keys, expected) => {
     expect(typeWithLexicon(keys).simulator.text).toBe(expected);

@@ -53,24 +53,24 @@ function describeWord(state: KeyboardState, head: string, tail: string): Current
   const { text, composition } = state.editor;
   const word = head + tail;
   const precedingText = text.before.slice(0, text.before.length - head.length);
-  const isLocked = word !== '' && (tail !== '' || !isReplaceable(state, word));
+  const expansion = tail === '' ? findShortcutExpansion(state, word) : undefined;
+  const isReplaceable = tail === '' && composition.isEdited && word !== composition.restoredWord;
+  const isLocked = word !== '' && expansion === undefined && !isReplaceable;
   return {
     typingContext: createTypingContext(state, precedingText, word),
     token: { text: word, nearbyKeys: alignKeystrokes(composition, head.length), isLocked },
     tail,
-    expansion: isLocked ? undefined : findShortcutExpansion(state, word),
+    expansion,
   };
-}
-
-function isReplaceable({ editor: { composition } }: KeyboardState, word: string): boolean {
-  return composition.isEdited && word !== composition.restoredWord;
 }
 
 function findShortcutExpansion(state: KeyboardState, shortcut: string): string | undefined {
   const expansion = findExpansion(state.systemLexicon, shortcut);
-  if (expansion === undefined) return undefined;
-  const isAllowed = getTypingPolicy(state).expandsShortcuts && isReplaceable(state, shortcut);
-  return isAllowed ? expansion : undefined;
+  if (expansion === undefined || !getTypingPolicy(state).expandsShortcuts) return undefined;
+  const { composition, beforeSeparator } = state.editor;
+  // A shortcut such as "(c)" ends with a separator, which clears the composition.
+  const wasTyped = composition.isEdited || beforeSeparator !== null;
+  return wasTyped && shortcut !== composition.restoredWord ? expansion : undefined;
 }
 
 function createTypingContext(

@@ -5,7 +5,7 @@ import { EMPTY_SHADOW_TEXT, type ShadowText } from '../text/shadow-text';
 import { EMPTY_COMPOSITION, type Composition } from './composition';
 import { updateAutomaticShift } from './shift';
 
-/** The text and what the keyboard remembers of typing it. A cursor move forgets the latter. */
+/** The text near the cursor and its typing state. A cursor move resets all but `text`. */
 export interface Editor {
   readonly text: ShadowText;
   readonly composition: Composition;
@@ -18,9 +18,15 @@ export interface Editor {
   /** The last finished word, if it was counted toward learning. */
   readonly countedWord: string | null;
   /** Reverse the changes in the current chunk, oldest first, should it prove to be an address. */
-  readonly addressRollbacks: readonly Edit[];
+  readonly addressRollbacks: readonly AddressRollback[];
   /** Set while the last edit was a separator. */
   readonly beforeSeparator: SeparatorCheckpoint | null;
+}
+
+/** The edit that restores one finished word as typed. */
+export interface AddressRollback extends Edit {
+  /** The word before it in the same chunk, if that word was counted toward learning. */
+  readonly previousCountedWord: string | null;
 }
 
 /** The state that a separator cleared, and that deleting the separator restores. */

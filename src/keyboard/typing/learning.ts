@@ -11,10 +11,10 @@ import type { CurrentWord } from './current-word';
 import { getTypingPolicy } from './policy';
 import { needsCapital } from './shift';
 
-// The number of restored words after which a user who stopped typing diacritics is noticed.
+// At most this many restored words return `typedDiacriticScore` to zero.
 const MAX_TYPED_DIACRITIC_SCORE = 3;
 
-/** Updates the learned words and the user's diacritic habit with a word that was just finished. */
+/** Updates the learned words and `typedDiacriticScore` with a word that was just finished. */
 export function learnFromWord(
   initialState: KeyboardState,
   word: CurrentWord,
@@ -29,12 +29,16 @@ export function learnFromWord(
   return setLearnedWords({ ...state, editor }, countWord(state.learnedWords, form, time), time);
 }
 
-/** Takes back the last count, because the user did not keep the word as a word. */
+/** Decrements the count of `editor.countedWord`, which the user edited or made an address. */
 export function uncountLastWord(state: KeyboardState, time: number): KeyboardState {
   const { countedWord } = state.editor;
   if (countedWord === null) return state;
   const editor = { ...state.editor, countedWord: null };
-  return setLearnedWords({ ...state, editor }, uncountWord(state.learnedWords, countedWord), time);
+  return uncountForm({ ...state, editor }, countedWord, time);
+}
+
+export function uncountForm(state: KeyboardState, form: string, time: number): KeyboardState {
+  return setLearnedWords(state, uncountWord(state.learnedWords, form), time);
 }
 
 function scoreTypedDiacritics(state: KeyboardState, typed: string, shown: string): KeyboardState {

@@ -62,12 +62,13 @@ function haveSameInputs(
   [state, engine]: Parameters<SuggestionSelector>,
   [lastState, lastEngine]: Parameters<SuggestionSelector>,
 ): boolean {
-  const { text, composition, revisableWord } = state.editor;
+  const { text, composition, revisableWord, beforeSeparator } = state.editor;
   const lastText = lastState.editor.text;
   return (
     engine === lastEngine &&
     composition === lastState.editor.composition &&
     revisableWord === lastState.editor.revisableWord &&
+    beforeSeparator === lastState.editor.beforeSeparator &&
     text.before === lastText.before &&
     text.after === lastText.after &&
     text.hasSelection === lastText.hasSelection &&
