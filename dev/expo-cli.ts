@@ -16,7 +16,7 @@ const OFFLINE_ENVIRONMENT = {
 
 /** Runs an Expo CLI command on the browser preview, with the current dictionary package. */
 export function spawnExpo(args: readonly string[], options: SpawnOptions): ChildProcess {
-  publishDictionary();
+  copyDictionaryToPublic();
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
     ...options,
     cwd: PREVIEW_ROOT,
@@ -25,7 +25,7 @@ export function spawnExpo(args: readonly string[], options: SpawnOptions): Child
 }
 
 /** The package is a static file, not a bundled asset, so that the preview also runs without it. */
-function publishDictionary(): void {
+function copyDictionaryToPublic(): void {
   const publicDirectory = path.join(PREVIEW_ROOT, 'public/generated');
   rmSync(publicDirectory, { recursive: true, force: true });
   if (existsSync(DICTIONARY_DIRECTORY)) {

@@ -7,12 +7,13 @@ export function emulateNativeInput(): void {
 
 /** A press on another view does not blur the text field. */
 function preserveFocus(event: MouseEvent): void {
-  if (!isTarget(event, 'input, textarea')) event.preventDefault();
+  if (!matchesTarget(event, 'input, textarea')) event.preventDefault();
 }
 
 /** A tap on a key does not also click whatever the key has just put in its place. */
 function suppressSyntheticClick(event: TouchEvent): void {
-  if (event.cancelable && isTarget(event, '[data-testid=touch-surface]')) event.preventDefault();
+  if (event.cancelable && matchesTarget(event, '[data-testid=touch-surface]'))
+    event.preventDefault();
 }
 
 /** The text field scrolls to text that is appended by code. */
@@ -22,6 +23,6 @@ function revealTrailingCaret(): void {
   if (field.selectionStart === field.value.length) field.scrollTop = field.scrollHeight;
 }
 
-function isTarget({ target }: Event, selector: string): boolean {
+function matchesTarget({ target }: Event, selector: string): boolean {
   return target instanceof Element && target.matches(selector);
 }

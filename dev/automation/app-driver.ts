@@ -79,16 +79,16 @@ export class AppDriver {
     for (const character of text) await this.tapElement(this.getElement(getKeyId(character)));
   }
 
-  /** Presses `element` until `expected` appears, and leaves the finger down. */
+  /** Presses `element` until `expected` appears, and leaves the touch active. */
   async holdUntil(element: Locator, expected: Locator): Promise<void> {
-    await this.touchscreen.pressFinger(await this.getCenter(element));
+    await this.touchscreen.startTouch(await this.getCenter(element));
     await expected.waitFor();
   }
 
-  /** Holds the space bar until the keys lose their labels. Returns the finger's position. */
+  /** Holds the space bar until the keys lose their labels. Returns the touch position. */
   async startTrackpad(): Promise<Point> {
     const center = await this.getCenter(this.getElement('key-space'));
-    await this.touchscreen.pressFinger(center);
+    await this.touchscreen.startTouch(center);
     await this.keyboard.getByText(/^q$/i).waitFor({ state: 'hidden' });
     return center;
   }
@@ -101,7 +101,7 @@ export class AppDriver {
   async openSheet(): Promise<void> {
     const bar = this.keyboard.getByTestId(/^(suggestion-middle|bar-empty|bar-message)$/);
     await this.holdUntil(bar, this.getElement('tab-settings'));
-    await this.touchscreen.liftFinger();
+    await this.touchscreen.endTouch();
   }
 
   async getSuggestions(): Promise<string[]> {

@@ -11,7 +11,7 @@ import sirv from 'sirv';
 import { spawnExpo } from '../expo-cli';
 import { launchChromium } from './chromium';
 
-export interface PreviewServer {
+interface PreviewServer {
   readonly url: string;
   readonly close: () => void;
 }

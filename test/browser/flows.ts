@@ -3,8 +3,8 @@ import type { AppDriver } from '../../dev/automation/app-driver';
 export async function chooseLongPressLetter(app: AppDriver, key: string, letter: string) {
   const option = app.keyboard.getByTestId(/^option-/).getByText(letter, { exact: true });
   await app.holdUntil(app.getElement(`key-${key}`), option);
-  await app.touchscreen.moveFinger(await app.getCenter(option));
-  await app.touchscreen.liftFinger();
+  await app.touchscreen.moveTouch(await app.getCenter(option));
+  await app.touchscreen.endTouch();
 }
 
 export async function doubleTapKey(app: AppDriver, name: string) {
@@ -16,8 +16,8 @@ export async function doubleTapKey(app: AppDriver, name: string) {
 }
 
 export async function dragTrackpad(app: AppDriver, x: number, y: number) {
-  await app.touchscreen.slideFinger(await app.startTrackpad(), { x, y });
-  await app.touchscreen.liftFinger();
+  await app.touchscreen.dragTouch(await app.startTrackpad(), { x, y });
+  await app.touchscreen.endTouch();
 }
 
 export async function tapEmoji(app: AppDriver, ...emoji: string[]) {
@@ -27,7 +27,7 @@ export async function tapEmoji(app: AppDriver, ...emoji: string[]) {
 export async function chooseSkinTone(app: AppDriver, emoji: string, tonedEmoji: string) {
   const option = app.keyboard.getByText(tonedEmoji);
   await app.holdUntil(app.getElement(`emoji-${emoji}`), option);
-  await app.touchscreen.liftFinger();
+  await app.touchscreen.endTouch();
   await app.tapElement(option);
 }
 

@@ -15,16 +15,16 @@ test('overlapping taps land in touch-down order', async ({ tryIt }) => {
   const first = await tryIt.getCenter(tryIt.getElement('key-n'));
   const second = await tryIt.getCenter(tryIt.getElement('key-u'));
   await Promise.all([
-    touchscreen.pressFinger(first, 0),
-    touchscreen.pressFinger(second, 1),
-    touchscreen.liftFinger(1),
-    touchscreen.liftFinger(0),
+    touchscreen.startTouch(first, 0),
+    touchscreen.startTouch(second, 1),
+    touchscreen.endTouch(1),
+    touchscreen.endTouch(0),
   ]);
   await expectFieldText(tryIt, 'nu');
 });
 
 test('a cancelled touch types nothing', async ({ tryIt }) => {
-  await tryIt.touchscreen.pressFinger(await tryIt.getCenter(tryIt.getElement('key-q')));
+  await tryIt.touchscreen.startTouch(await tryIt.getCenter(tryIt.getElement('key-q')));
   await tryIt.session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
   await tryIt.typeText('da');
   await expectFieldText(tryIt, 'da');
@@ -44,7 +44,7 @@ test('the trackpad moves the caret', async ({ tryIt }) => {
 
 test('holding backspace keeps deleting', async ({ tryIt }) => {
   await tryIt.field.fill('unu doi trei patru cinci');
-  await tryIt.touchscreen.pressFinger(await tryIt.getCenter(tryIt.getElement('key-backspace')));
+  await tryIt.touchscreen.startTouch(await tryIt.getCenter(tryIt.getElement('key-backspace')));
   await expectFieldText(tryIt, '');
 });
 
@@ -90,9 +90,9 @@ test('a swipe reveals the button that deletes a learned word', async ({ tryIt })
   await openLearnedWords(tryIt);
   const row = await tryIt.getCenter(tryIt.getElement('word-qzxv'));
 
-  await tryIt.touchscreen.pressFinger(row);
-  await tryIt.touchscreen.slideFinger(row, { x: -140, y: 0 });
-  await tryIt.touchscreen.liftFinger();
+  await tryIt.touchscreen.startTouch(row);
+  await tryIt.touchscreen.dragTouch(row, { x: -140, y: 0 });
+  await tryIt.touchscreen.endTouch();
   await tryIt.getElement('swipe-word-qzxv').click();
 
   await expect.poll(() => getLearnedWords(tryIt)).toEqual(['wkqz']);

@@ -1,14 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import isEqual from 'react-fast-compare';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { Action, ListItem, NamedAction, Rect, SceneElement, Theme } from '../../keyboard';
+import type { Action, ListItem, Rect, SceneElement, Theme } from '../../keyboard';
 import { getAccessibilityProps } from './element-accessibility';
-import { getFrameStyle, getNativeStyles } from './element-styles';
+import { getFrameStyle, getNativeStyles, PRESSED_STYLE } from './element-styles';
 import { ElementContent } from './ElementContent';
 import { ElementView } from './ElementView';
 import type { InputHandler } from './input-handler';
+import { SwipeButton } from './SwipeButton';
 
 interface ListItemViewProps {
   readonly item: ListItem;
@@ -43,7 +44,7 @@ export const ListItemView = memo(function ListItemView({
         style={({ pressed }) => [
           getFrameStyle(frame),
           getNativeStyles(style).box,
-          pressed && styles.pressed,
+          pressed && PRESSED_STYLE,
         ]}
         onPress={() => onInput({ type: 'action', action })}
         onLongPress={
@@ -58,36 +59,22 @@ export const ListItemView = memo(function ListItemView({
     );
   }
 
-  function renderSwipeButton({ label, action }: NamedAction): ReactNode {
-    const style = theme.styles.swipeButton;
-    return (
-      <Pressable
-        // VoiceOver reaches the same action through the row's custom actions.
-        aria-hidden
-        testID={`swipe-${item.id}`}
-        style={({ pressed }) => [
-          styles.swipeButton,
-          getNativeStyles(style).box,
-          pressed && styles.pressed,
-        ]}
-        onPress={() => onInput({ type: 'action', action })}
-      >
-        <ElementContent label={label} style={style} />
-      </Pressable>
-    );
-  }
-
   const { swipeAction } = item;
   const content = <View style={{ width, height }}>{item.elements.map(renderElement)}</View>;
   if (swipeAction === undefined) return content;
   return (
-    <Swipeable overshootRight={false} renderRightActions={() => renderSwipeButton(swipeAction)}>
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={() => (
+        <SwipeButton
+          itemId={item.id}
+          swipeAction={swipeAction}
+          style={theme.styles.swipeButton}
+          onInput={onInput}
+        />
+      )}
+    >
       {content}
     </Swipeable>
   );
 }, isEqual);
-
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.5 },
-  swipeButton: { width: 88 },
-});

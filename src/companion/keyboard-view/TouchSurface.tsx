@@ -17,7 +17,7 @@ interface TouchSurfaceProps {
 }
 
 /**
- * Reports every finger in scene coordinates. Its children are never touch targets: the keyboard
+ * Reports every touch in scene coordinates. Its children are never touch targets: the keyboard
  * does its own hit testing, and a key can unmount in the middle of a touch.
  */
 export function TouchSurface({ onInput, children }: TouchSurfaceProps): ReactNode {

@@ -13,6 +13,8 @@ const FONT_WEIGHTS: Record<ElementStyle['fontWeight'], TextStyle['fontWeight']> 
   semibold: '600',
 };
 
+export const PRESSED_STYLE: ViewStyle = { opacity: 0.5 };
+
 // Hundreds of elements share a few styles, so each style is converted once for each theme.
 const nativeStylesCache = new WeakMap<ElementStyle, NativeStyles>();
 

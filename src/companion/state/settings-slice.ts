@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../../contract/settings';
 import type { KeyValueStorage } from '../services';
 import { type StoredSettings, writeSettings } from './stored-settings';
 
-export interface SettingsState extends StoredSettings {
+interface SettingsState extends StoredSettings {
   /** Every change since launch. Each save writes them all, so it also repairs a failed one. */
   readonly changes: Partial<Settings>;
   readonly hasSaveFailed: boolean;

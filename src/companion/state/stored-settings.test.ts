@@ -26,7 +26,7 @@ test.each([
   ['prediction', '"false"'],
   ['prediction', ''],
   ['schemaVersion', 'null'],
-])('the damaged entry %s = %s costs only itself', async (key, text) => {
+])('the corrupt entry %s = %s affects no other entry', async (key, text) => {
   const storage = createMemoryStorage({ [`settings.${key}`]: text, 'settings.sound': 'true' });
   expect(await readSettings(storage)).toEqual({
     values: { ...DEFAULT_SETTINGS, sound: true },

@@ -10,23 +10,23 @@ import {
 import type { KeyValueStorage } from '../services';
 
 /** Only a `writable` store may be saved to; the others hold data that this version would lose. */
-export type StorageAccess = 'writable' | 'newerVersion' | 'unreadable';
+type StorageAccess = 'writable' | 'newerVersion' | 'unreadable';
 
 export interface StoredSettings {
   readonly values: Settings;
   readonly access: StorageAccess;
 }
 
-const json = type('string.json.parse');
+const jsonSchema = type('string.json.parse');
 
-/** Each setting is stored as JSON under its own key, so damage to one entry spares the others. */
+/** Each setting is stored as JSON under its own key, so a corrupt entry affects no other. */
 const ENTRIES = [
-  ...TOGGLE_SETTINGS.map(({ key }) => ({ key, schema: json.to('boolean') })),
+  ...TOGGLE_SETTINGS.map(({ key }) => ({ key, schema: jsonSchema.to('boolean') })),
   ...CHOICE_SETTINGS.map(({ key, options }) => ({
     key,
-    schema: json.to(type.enumerated(...options.map((option) => option.value))),
+    schema: jsonSchema.to(type.enumerated(...options.map((option) => option.value))),
   })),
-  { key: 'schemaVersion', schema: json.to('number.integer >= 1') },
+  { key: 'schemaVersion', schema: jsonSchema.to('number.integer >= 1') },
 ];
 
 /** Never rejects. A missing or invalid entry takes its default value. */

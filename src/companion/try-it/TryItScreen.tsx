@@ -28,7 +28,7 @@ export function TryItScreen(): ReactNode {
   const fieldKind = useAppSelector(selectFieldKind);
   const unavailableEffect = useAppSelector(selectUnavailableEffect);
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
-  const { isShort } = useWindowClass();
+  const { isCompactHeight } = useWindowClass();
 
   function clearField(): void {
     dispatch(bufferChanged(EMPTY_TEXT_BUFFER));
@@ -38,7 +38,7 @@ export function TryItScreen(): ReactNode {
   return (
     <>
       <Header tab={TABS.tryIt}>
-        {isShort && (
+        {isCompactHeight && (
           <View style={styles.headerPicker}>
             <FieldKindPicker surface="header" />
           </View>
@@ -51,8 +51,8 @@ export function TryItScreen(): ReactNode {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.scrollContent}
       >
-        <Column style={[styles.editor, isShort && styles.shortEditor]}>
-          {!isShort && <FieldKindPicker surface="panel" />}
+        <Column style={[styles.editor, isCompactHeight && styles.compactEditor]}>
+          {!isCompactHeight && <FieldKindPicker surface="panel" />}
           {/* iOS uses a different native view for a secure field, so each kind mounts its own. */}
           <TextField key={fieldKind} onInput={host.sendInput} />
           {unavailableEffect !== null && (
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   headerPicker: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   editor: { flexGrow: 1, gap: 12, paddingVertical: 12 },
-  shortEditor: { gap: 4, paddingVertical: 8 },
+  compactEditor: { gap: 4, paddingVertical: 8 },
 });

@@ -61,7 +61,7 @@ export function createKeyboardHost(
     if (isTextEffect(effect)) return editText(effect);
     switch (effect.type) {
       case 'settingsChanged':
-        return adoptSettings(effect.settings);
+        return dispatchChangedSettings(effect.settings);
       case 'switchKeyboard':
       case 'dismissKeyboard':
         store.dispatch(unavailableEffectRequested(effect.type));
@@ -86,7 +86,7 @@ export function createKeyboardHost(
     store.dispatch(bufferChanged(applyTextEffect(selectBuffer(state), effect)));
   }
 
-  function adoptSettings(settings: Settings): void {
+  function dispatchChangedSettings(settings: Settings): void {
     const current = selectSettings(store.getState());
     const changedEntries = Object.entries(settings).filter(
       ([key, value]) => value !== current[key as keyof Settings],

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { adoptText, matchKeystroke } from './native-edit';
+import { applyNativeEdit, matchKeystroke } from './native-edit';
 
 /** `a[b]c` selects `b`; `a[]c` is a caret. */
 function parseBuffer(notation: string) {
@@ -34,5 +34,5 @@ test.each([
   ['a word deletion', 'un pas[] mic', 'un  mic', 'un [] mic'],
   ['a forward deletion', 'un []pas', 'un as', 'un []as'],
 ])('the cursor follows %s', (_, notation, newText, expected) => {
-  expect(adoptText(parseBuffer(notation), newText)).toEqual(parseBuffer(expected));
+  expect(applyNativeEdit(parseBuffer(notation), newText)).toEqual(parseBuffer(expected));
 });

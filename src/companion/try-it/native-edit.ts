@@ -1,6 +1,6 @@
 import { applyTextEffect, type TextBuffer } from '../../keyboard';
 
-export interface Selection {
+interface Selection {
   readonly start: number;
   readonly end: number;
 }
@@ -39,8 +39,8 @@ export function matchKeystroke(
   return getText(expected) === newText ? key : null;
 }
 
-/** Adopts `newText` verbatim, with the cursor at the end of the edited range. */
-export function adoptText({ before, after }: TextBuffer, newText: string): TextBuffer {
+/** Keeps `newText` verbatim, with the cursor at the end of the edited range. */
+export function applyNativeEdit({ before, after }: TextBuffer, newText: string): TextBuffer {
   const isForwardDeletion =
     newText.length < before.length + after.length && newText.startsWith(before);
   const cursor = isForwardDeletion ? before.length : Math.max(0, newText.length - after.length);

@@ -17,10 +17,10 @@ interface ScreenProps {
 
 /** A header above a scrolling column. */
 export function Screen({ tab, subtitle, banner, children }: ScreenProps): ReactNode {
-  const { isShort } = useWindowClass();
+  const { isCompactHeight } = useWindowClass();
   return (
     <>
-      <Header tab={tab} subtitle={isShort ? undefined : subtitle} />
+      <Header tab={tab} subtitle={isCompactHeight ? undefined : subtitle} />
       {banner}
       <ScrollView>
         <Column style={styles.content}>{children}</Column>

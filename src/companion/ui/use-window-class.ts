@@ -4,9 +4,9 @@ import type { Environment } from '../../keyboard';
 
 const MIN_TABLET_SIDE = 600;
 
-export interface WindowClass extends Pick<Environment, 'device' | 'orientation'> {
+interface WindowClass extends Pick<Environment, 'device' | 'orientation'> {
   /** A phone in landscape. */
-  readonly isShort: boolean;
+  readonly isCompactHeight: boolean;
 }
 
 /** Classifies the window, not the hardware: a narrow iPad split view gets the phone layout. */
@@ -14,5 +14,9 @@ export function useWindowClass(): WindowClass {
   const { width, height } = useWindowDimensions();
   const device = Math.min(width, height) >= MIN_TABLET_SIDE ? 'tablet' : 'phone';
   const orientation = width > height ? 'landscape' : 'portrait';
-  return { device, orientation, isShort: device === 'phone' && orientation === 'landscape' };
+  return {
+    device,
+    orientation,
+    isCompactHeight: device === 'phone' && orientation === 'landscape',
+  };
 }
