@@ -20,7 +20,7 @@ export type SkinTone = 0 | 1 | 2 | 3 | 4 | 5;
 export type ThemeSetting = 'system' | 'light' | 'dark';
 
 export type ChoiceKey = 'skinTone' | 'theme';
-export type ToggleKey = Exclude<keyof Settings, ChoiceKey | 'schemaVersion'>;
+type ToggleKey = Exclude<keyof Settings, ChoiceKey | 'schemaVersion'>;
 
 export interface ToggleSetting {
   readonly key: ToggleKey;
@@ -109,7 +109,7 @@ export const SKIN_TONE_SETTING: ChoiceSetting<'skinTone'> = {
   ],
 };
 
-export const THEME_SETTING: ChoiceSetting<'theme'> = {
+const THEME_SETTING: ChoiceSetting<'theme'> = {
   key: 'theme',
   label: { en: 'Theme', ro: 'Temă' },
   options: [

@@ -22,9 +22,12 @@ const PART_NAMES = Object.keys(PART_ENCODERS) as (keyof Scene)[];
 export function createOutputEncoder(): OutputEncoder {
   let previousScene: Partial<Scene> = {};
   return ({ scene, effects, wakeAt }) => {
-    const changedParts = PART_NAMES.filter((name) => scene[name] !== previousScene[name]).map(
-      (name) => `"${name}":${PART_ENCODERS[name](scene[name])}`,
-    );
+    const changedParts: string[] = [];
+    for (let index = 0; index < PART_NAMES.length; index++) {
+      const name = PART_NAMES[index];
+      if (scene[name] === previousScene[name]) continue;
+      changedParts.push(`"${name}":${PART_ENCODERS[name](scene[name])}`);
+    }
     previousScene = scene;
     return `{"scene":{${changedParts.join()}},"effects":${JSON.stringify(effects)},"wakeAt":${wakeAt}}`;
   };

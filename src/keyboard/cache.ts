@@ -1,6 +1,6 @@
 type CacheKey = string | object;
 
-export type Cache<Owner, Value> = (owner: Owner, key: CacheKey, createValue: () => Value) => Value;
+type Cache<Owner, Value> = (owner: Owner, key: CacheKey, createValue: () => Value) => Value;
 
 /** Creates a two-level cache whose values live as long as their owner object. */
 export function createCache<Owner extends object, Value>(): Cache<Owner, Value> {

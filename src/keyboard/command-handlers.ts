@@ -21,9 +21,9 @@ import { dropLastGraphemes } from './text/graphemes';
 import { acceptSuggestion } from './typing/accept-suggestion';
 import { moveCursor } from './typing/cursor';
 import { deleteCharacter, deleteWord } from './typing/deletion';
-import { invalidateUndo } from './typing/editor';
 import { typeCharacter, typeReturn, typeSpace } from './typing/insertion';
 import { toggleShift } from './typing/shift';
+import { invalidateUndo } from './typing/undo';
 
 type Handler = (state: KeyboardState, command: Command, context: StepContext) => KeyboardState;
 

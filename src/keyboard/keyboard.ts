@@ -4,7 +4,7 @@ import type { KeyboardEvent, StartOptions } from './protocol/events';
 import type { Scene } from './protocol/scene';
 import { createSceneSelector } from './scene/scene-selector';
 import { createInitialState } from './state';
-import { getWakeTime, step } from './step';
+import { applyEvent, getWakeTime } from './step';
 import { createSuggestionSelector } from './typing/suggestions';
 
 export interface Keyboard {
@@ -21,7 +21,7 @@ export function createKeyboard(engine: Engine | null, options: StartOptions): Ke
 
   function runStep(event: KeyboardEvent, activeEngine: Engine | null): KeyboardOutput {
     const effects: Effect[] = [];
-    const nextState = step(state, event, {
+    const nextState = applyEvent(state, event, {
       time: event.time,
       engine: activeEngine,
       effects,

@@ -5,7 +5,7 @@ import type { Popup } from './layout/popup';
 /** What is shown instead of the suggestion bar and the current layer. */
 export type Panel = EmojiPanel | SearchPanel | SheetPanel;
 
-export interface EmojiPanel {
+interface EmojiPanel {
   readonly type: 'emoji';
   readonly category: EmojiCategory;
   /** A copy from when the category was opened, so that cells do not move under the finger. */
@@ -14,7 +14,7 @@ export interface EmojiPanel {
 }
 
 /** Emoji search. The keys stay, and type into `query`. */
-export interface SearchPanel {
+interface SearchPanel {
   readonly type: 'search';
   readonly query: string;
   /** A copy from when the search began. */

@@ -14,7 +14,7 @@ import type { LearnedWords } from './vocabulary/learned-words';
 import { EMPTY_SYSTEM_LEXICON, type SystemLexicon } from './vocabulary/system-lexicon';
 
 /** The state that belongs to one field. It is replaced whole, so nothing reaches the next field. */
-export interface FieldState {
+interface FieldState {
   readonly field: FieldTraits;
   readonly editor: Editor;
   readonly layer: Layer;

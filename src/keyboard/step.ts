@@ -8,18 +8,22 @@ import {
   handleTouchMove,
   handleTouchUp,
 } from './gestures/touches';
-import { closeTonePicker } from './panel';
-import type { Environment, FieldTraits, KeyboardEvent } from './protocol/events';
-import { createFieldState, type KeyboardState, type StepContext } from './state';
+import {
+  changeEnvironment,
+  focusField,
+  handleHide,
+  handleTextChange,
+  setShadowText,
+  synchronizeText,
+} from './host-events';
+import type { KeyboardEvent } from './protocol/events';
+import type { KeyboardState, StepContext } from './state';
 import { saveRecord } from './storage/records';
-import { adoptSnapshot, reconcileSnapshot } from './text/reconciliation';
-import { createShadowText, scheduleVerification, type ShadowText } from './text/shadow-text';
 import { restoreColumn } from './typing/cursor';
-import { resetEditor } from './typing/editor';
 import { createSystemLexicon } from './vocabulary/system-lexicon';
 
 /** Returns the state after `event`, and appends the event's effects to `context.effects`. */
-export function step(
+export function applyEvent(
   previousState: KeyboardState,
   event: KeyboardEvent,
   context: StepContext,
@@ -47,14 +51,9 @@ export function step(
     case 'focus':
       return focusField(state, event.field, event);
     case 'textChanged':
-      return event.field === undefined || isShallowEqual(event.field, state.field)
-        ? setShadowText(state, scheduleVerification(state.editor.text, event.time))
-        : focusField(state, event.field, event);
-    case 'hide': {
-      const hiddenState = { ...state, ...createFieldState(state.field) };
-      const hasUnsavedWords = state.storage.saveLearnedWordsAt !== null;
-      return hasUnsavedWords ? saveRecord(hiddenState, 'learnedWords', context) : hiddenState;
-    }
+      return handleTextChange(state, event.field, event);
+    case 'hide':
+      return handleHide(state, context);
     case 'environment':
       return changeEnvironment(state, event.environment);
     case 'settings':
@@ -84,34 +83,4 @@ function runTimers(initialState: KeyboardState, context: StepContext): KeyboardS
   if (isDue(state.pendingColumn?.restoreAt)) state = restoreColumn(state, context);
   if (isDue(state.storage.saveLearnedWordsAt)) state = saveRecord(state, 'learnedWords', context);
   return state;
-}
-
-function synchronizeText(state: KeyboardState, event: KeyboardEvent): KeyboardState {
-  if (event.text === undefined) return state;
-  const origin = { time: event.time, isChangeReported: event.type === 'textChanged' };
-  const text = reconcileSnapshot(state.editor.text, event.text, origin);
-  if (text === null)
-    return resetEditor(state, adoptSnapshot(state.editor.text, event.text, origin));
-  return setShadowText(state, text);
-}
-
-function setShadowText(state: KeyboardState, text: ShadowText): KeyboardState {
-  return text === state.editor.text ? state : { ...state, editor: { ...state.editor, text } };
-}
-
-function focusField(state: KeyboardState, field: FieldTraits, event: KeyboardEvent): KeyboardState {
-  const focusedState = { ...state, ...createFieldState(field) };
-  const text = event.text === undefined ? focusedState.editor.text : createShadowText(event.text);
-  return resetEditor(focusedState, text);
-}
-
-function changeEnvironment(state: KeyboardState, environment: Environment): KeyboardState {
-  // iOS lays the view out at zero width before it appears.
-  if (environment.width <= 0 || isShallowEqual(environment, state.environment)) return state;
-  // The gesture and the picker hold frames of the previous layout.
-  return { ...state, environment, panel: closeTonePicker(state.panel), gesture: null };
-}
-
-function isShallowEqual<Value extends object>(first: Value, second: Value): boolean {
-  return (Object.keys(first) as (keyof Value)[]).every((key) => first[key] === second[key]);
 }

@@ -39,8 +39,9 @@ export function startScenario({
     ...options,
     onEffect: (effect) => effects.push(effect),
   });
-  if (settings)
+  if (settings) {
     simulator.sendEvent({ type: 'settings', settings: { ...DEFAULT_SETTINGS, ...settings } });
+  }
   return { simulator, typist: new Typist(simulator), effects };
 }
 

@@ -14,7 +14,7 @@ const parseRequest = type('string.json.parse').to(ReplayRequest);
 
 export type ReplayRequest = typeof ReplayRequest.infer;
 
-export interface ReplayResult {
+interface ReplayResult {
   readonly text: string;
   /** The bar before the first key and after each key, from left to right. */
   readonly bars?: readonly (readonly string[])[];

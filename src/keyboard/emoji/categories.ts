@@ -1,5 +1,5 @@
 /** Unicode's emoji groups, in their standard order. */
-export const EMOJI_GROUPS = [
+const EMOJI_GROUPS = [
   'smileys',
   'people',
   'nature',

@@ -6,7 +6,7 @@ import { layOutPopup } from '../layout/popup';
 import { getAlternates } from '../layout/rows';
 import type { KeyboardState, StepContext } from '../state';
 import { isReliable } from '../text/shadow-text';
-import { invalidateUndo } from '../typing/editor';
+import { invalidateUndo } from '../typing/undo';
 import type { DeleteGesture, Gesture, PressGesture } from './gesture';
 
 const POPUP_DELAY_MS = 350;

@@ -95,8 +95,9 @@ function slidePress(
   if (key.kind === 'space') return { ...state, gesture: { ...gesture, point: touch } };
 
   // The touch model may have chosen a key that the finger was never on.
-  const slide = getDistanceToRect(key.hitFrame, touch) - getDistanceToRect(key.hitFrame, point);
-  if (slide <= SLIDE_TOLERANCE) return state;
+  const slideDistance =
+    getDistanceToRect(key.hitFrame, touch) - getDistanceToRect(key.hitFrame, point);
+  if (slideDistance <= SLIDE_TOLERANCE) return state;
 
   const nextKey = findTouchedKey(state, touch, context);
   if (nextKey?.kind === 'character' && key.kind !== 'suggestion') {
@@ -108,7 +109,7 @@ function slidePress(
 function interruptGesture(state: KeyboardState, context: StepContext): KeyboardState {
   const { gesture } = state;
   const nextState = completeGesture(state, context);
-  // A thumb that lingered on the space bar while the other one typed on meant a space.
+  // A trackpad gesture that another touch interrupts before any cursor move types a space.
   const isSlowSpace = gesture?.type === 'trackpad' && !gesture.hasMovedCursor;
   return isSlowSpace ? runCommand(nextState, getKeyCommand(gesture.key), context) : nextState;
 }

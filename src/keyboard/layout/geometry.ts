@@ -9,10 +9,18 @@ export function clamp(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(maximum, value));
 }
 
+function roundToHalf(value: number): number {
+  return Math.round(value * 2) / 2;
+}
+
 /** Rounds to half points, which keeps edges sharp and the scene's JSON short. */
 export function createRect(x: number, y: number, width: number, height: number): Rect {
-  const round = (value: number): number => Math.round(value * 2) / 2;
-  return { x: round(x), y: round(y), width: round(width), height: round(height) };
+  return {
+    x: roundToHalf(x),
+    y: roundToHalf(y),
+    width: roundToHalf(width),
+    height: roundToHalf(height),
+  };
 }
 
 /** A negative inset grows the rectangle. */

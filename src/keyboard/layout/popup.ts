@@ -18,7 +18,7 @@ const ANCHOR_GAP = 3;
 const EDGE_MARGIN = 2;
 
 /** Returns a frame above `anchor`. iOS clips whatever leaves the keyboard, so it stays inside. */
-export function placeAbove(anchor: Rect, x: number, width: number, metrics: Metrics): Rect {
+export function createFrameAbove(anchor: Rect, x: number, width: number, metrics: Metrics): Rect {
   const availableHeight = Math.max(anchor.y, metrics.barHeight) - ANCHOR_GAP - EDGE_MARGIN;
   const height = Math.min(MAX_HEIGHT, availableHeight);
   return createRect(
@@ -44,7 +44,7 @@ export function layOutPopup(
   const firstOptionOffset = PADDING + optionWidth / 2;
   const growsLeft = anchorX > metrics.width / 2;
   const x = growsLeft ? anchorX + firstOptionOffset - width : anchorX - firstOptionOffset;
-  const frame = placeAbove(anchor, x, width, metrics);
+  const frame = createFrameAbove(anchor, x, width, metrics);
 
   const definitions = values.map((value) => ({
     ...defineKey(kind, 1, value),

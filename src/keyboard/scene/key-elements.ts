@@ -9,7 +9,7 @@ import { applyShift, type ShiftMode } from '../typing/shift';
 import { CURSOR_LABELS, LABELS, LAYER_LABELS, localize, RETURN_KEY_LABELS } from './labels';
 import type { Element, StyleName } from './theme';
 
-/** Everything but the layout that the look of a key depends on. */
+/** The inputs of a key's appearance, other than the layout. */
 export interface KeyDisplay {
   readonly environment: Environment;
   readonly shiftMode: ShiftMode;

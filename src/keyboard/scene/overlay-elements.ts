@@ -3,7 +3,7 @@ import { createRect } from '../layout/geometry';
 import type { Key } from '../layout/key';
 import type { Layout } from '../layout/layout';
 import { getMetrics } from '../layout/metrics';
-import { placeAbove } from '../layout/popup';
+import { createFrameAbove } from '../layout/popup';
 import type { Rect } from '../protocol/scene';
 import { applyShift } from '../typing/shift';
 import { createKeyElement, type KeyDisplay } from './key-elements';
@@ -43,7 +43,12 @@ export function createPressElements(key: Key, layout: Layout, display: KeyDispla
   const metrics = getMetrics(display.environment);
   if (key.kind !== 'character' || metrics.isTablet) return [createPressedKey(key, display)];
   const { x, width } = key.frame;
-  const frame = placeAbove(key.frame, x - PREVIEW_OVERHANG, width + 2 * PREVIEW_OVERHANG, metrics);
+  const frame = createFrameAbove(
+    key.frame,
+    x - PREVIEW_OVERHANG,
+    width + 2 * PREVIEW_OVERHANG,
+    metrics,
+  );
   const label = applyShift(key.value, display.shiftMode);
   return createCallout(key, frame).concat({ id: 'preview', frame, style: 'preview', label });
 }

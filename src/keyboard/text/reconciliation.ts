@@ -32,11 +32,11 @@ export function reconcileSnapshot(
     // A letter typed and deleted leaves the same text, so the host may yet report the letter.
     return pastIndex < 0 ? confirmText(text, before, time) : { ...text, before };
   }
-  // A reported return to earlier text may also be the app's doing, such as a quick Send.
+  // A reported return to earlier text may also be an edit by the app, such as a quick Send.
   if (pastIndex >= 0)
     return recordLag(isChangeReported ? requireVerification(text) : text, pastIndex);
 
-  // A nil context during typing says nothing, and the history is still needed to recognize lag.
+  // A nil context during typing is ignored, and `history` is kept to recognize lag.
   const isNil = reported.before === '' && snapshot.hasText && !reported.hasSelection;
   if (isNil && !isChangeReported && time < text.lagEndsAt) return requireVerification(text);
 

@@ -1,13 +1,14 @@
-import { getTrailingChunk, isAddressSeparator } from '../../romanian/literals';
+import { getTrailingChunk } from '../../romanian/literals';
 import { getTrailingWord } from '../../romanian/words';
 import type { KeyboardState, StepContext } from '../state';
 import { getLastGrapheme, splitGraphemes } from '../text/graphemes';
 import { isReliable } from '../text/shadow-text';
-import { applyEdit, deleteBackward } from '../text/text-edits';
+import { deleteBackward } from '../text/text-edits';
 import { dropKeystroke } from './composition';
 import { EMPTY_EDITOR, resetEditor, setEditor } from './editor';
 import { uncountLastWord } from './learning';
 import { isSeparator } from './punctuation';
+import { undoReplacement } from './undo';
 
 /** Undoes the replacement that was just made, or else deletes the selection or one character. */
 export function deleteCharacter(state: KeyboardState, context: StepContext): KeyboardState {
@@ -22,28 +23,6 @@ export function deleteWord(state: KeyboardState, context: StepContext): Keyboard
   const wordLength = splitGraphemes(text.before.slice(start)).length;
   const count = isReliable(text) ? Math.max(1, wordLength) : 1;
   return resetEditor(uncountLastWord(state, context.time), deleteBackward(text, count, context));
-}
-
-function undoReplacement(state: KeyboardState, context: StepContext): KeyboardState | null {
-  const { undoableWord: restoredWord, beforeSeparator } = state.editor;
-  if (restoredWord === null) return null;
-  const edit = context.engine?.undo();
-  const text = edit ? applyEdit(state.editor.text, edit, context) : null;
-  if (text === null) return null;
-
-  const addressRollbacks = beforeSeparator?.addressRollbacks ?? [];
-  const nextState = uncountLastWord(state, context.time);
-  if (text.before.endsWith(restoredWord)) {
-    const composition = { keystrokes: [], isEdited: true, restoredWord };
-    return setEditor(nextState, { ...EMPTY_EDITOR, text, composition, addressRollbacks });
-  }
-  // The undo kept the separator, so the cursor is past the restored word.
-  return setEditor(nextState, {
-    ...EMPTY_EDITOR,
-    text,
-    addressRollbacks: isAddressSeparator(text.before.slice(-1)) ? addressRollbacks : [],
-    beforeSeparator: { restoredWord, addressRollbacks },
-  });
 }
 
 function deleteGrapheme(state: KeyboardState, context: StepContext): KeyboardState {

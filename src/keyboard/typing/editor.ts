@@ -62,8 +62,3 @@ export function setEditor(state: KeyboardState, editor: Editor): KeyboardState {
 export function resetEditor(state: KeyboardState, text: ShadowText): KeyboardState {
   return setEditor(state, { ...EMPTY_EDITOR, text });
 }
-
-export function invalidateUndo(state: KeyboardState): KeyboardState {
-  if (state.editor.undoableWord === null) return state;
-  return { ...state, editor: { ...state.editor, undoableWord: null } };
-}

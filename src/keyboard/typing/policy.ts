@@ -1,7 +1,7 @@
 import type { KeyboardState } from '../state';
 
 /** What the field and the settings, together, let the keyboard do. */
-export interface TypingPolicy {
+interface TypingPolicy {
   readonly suggests: boolean;
   readonly expandsShortcuts: boolean;
   readonly restoresDiacritics: boolean;

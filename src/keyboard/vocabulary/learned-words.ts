@@ -9,7 +9,7 @@ import {
   type WordIndex,
 } from './word-index';
 
-export interface LearnedWord {
+interface LearnedWord {
   readonly form: string;
   readonly createdAt: number;
   readonly lastUsed: number;
@@ -38,8 +38,11 @@ export const NO_LEARNED_WORDS: LearnedWords = { learned: [], seenOnce: [] };
 export function createLearnedWords(rows: readonly string[]): LearnedWords {
   const learned: string[] = [];
   const seenOnce: string[] = [];
-  for (const row of rows) {
-    if (VALID_ROW.test(row)) (isSeenOnce(row) ? seenOnce : learned).push(row);
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
+    if (!VALID_ROW.test(row)) continue;
+    if (isSeenOnce(row)) seenOnce.push(row);
+    else learned.push(row);
   }
   return {
     learned: evictOldest(createWordIndex(learned), MAX_LEARNED_WORDS),

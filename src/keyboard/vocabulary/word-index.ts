@@ -23,31 +23,28 @@ export function getForm(row: string): string {
 }
 
 export function createWordIndex(rows: readonly string[]): WordIndex {
-  const isSorted = rows.every((row, position) => position === 0 || rows[position - 1] < row);
+  const isSorted = rows.every((row, rowIndex) => rowIndex === 0 || rows[rowIndex - 1] < row);
   return isSorted ? rows : Array.from(new Set(rows)).sort();
 }
 
 export function insertRow(index: WordIndex, row: string): WordIndex {
-  const position = findLowerBound(index, row);
-  return index.slice(0, position).concat(row, index.slice(position));
+  const lowerBound = findLowerBound(index, row);
+  return index.slice(0, lowerBound).concat(row, index.slice(lowerBound));
 }
 
 export function removeRow(index: WordIndex, row: string): WordIndex {
-  const position = findLowerBound(index, row);
-  if (index[position] !== row) return index;
-  return index.slice(0, position).concat(index.slice(position + 1));
+  const lowerBound = findLowerBound(index, row);
+  if (index[lowerBound] !== row) return index;
+  return index.slice(0, lowerBound).concat(index.slice(lowerBound + 1));
 }
 
 /** Finds the row of the word spelled like `form`, letter case aside. */
 export function findRow(index: WordIndex, form: string): string | undefined {
   if (index.length === 0) return undefined;
   const prefix = `${foldWord(form)}\t`;
-  for (
-    let position = findLowerBound(index, prefix);
-    index[position]?.startsWith(prefix);
-    position++
-  ) {
-    if (getForm(index[position]).toLowerCase() === form.toLowerCase()) return index[position];
+  const lowerBound = findLowerBound(index, prefix);
+  for (let rowIndex = lowerBound; index[rowIndex]?.startsWith(prefix); rowIndex++) {
+    if (getForm(index[rowIndex]).toLowerCase() === form.toLowerCase()) return index[rowIndex];
   }
   return undefined;
 }
@@ -57,10 +54,10 @@ export function findSimilarForms(index: WordIndex, text: string): string[] {
   if (text === '' || index.length === 0) return [];
   const key = foldWord(text);
   const prefix = key.slice(0, SHARED_PREFIX_LENGTH);
-  const position = findLowerBound(index, key);
-  const end = Math.min(index.length, position + MAX_FOLLOWING_FORMS);
+  const lowerBound = findLowerBound(index, key);
+  const end = Math.min(index.length, lowerBound + MAX_FOLLOWING_FORMS);
   const forms: string[] = [];
-  for (let rowIndex = Math.max(0, position - MAX_PRECEDING_FORMS); rowIndex < end; rowIndex++) {
+  for (let rowIndex = Math.max(0, lowerBound - MAX_PRECEDING_FORMS); rowIndex < end; rowIndex++) {
     if (index[rowIndex].startsWith(prefix)) forms.push(getForm(index[rowIndex]));
   }
   return forms;

@@ -8,7 +8,7 @@ export const junkText = fc.string({
   ),
 });
 
-export interface Splice {
+interface Splice {
   /** Taken modulo the text's length. */
   readonly index: number;
   readonly removedCount: number;
