@@ -1,7 +1,8 @@
-/** Removes three differences between a browser's input handling and that of iOS. */
+/** Removes differences between a browser's input handling and that of iOS. */
 export function emulateNativeInput(): void {
   document.addEventListener('mousedown', preserveFocus, { capture: true });
   document.addEventListener('touchend', suppressSyntheticClick, { capture: true });
+  document.addEventListener('keydown', preventBlurOnSubmit, { capture: true });
   document.addEventListener('selectionchange', revealTrailingCaret);
 }
 
@@ -14,6 +15,11 @@ function preserveFocus(event: MouseEvent): void {
 function suppressSyntheticClick(event: TouchEvent): void {
   if (event.cancelable && matchesTarget(event, '[data-testid=touch-surface]'))
     event.preventDefault();
+}
+
+/** Return does not blur a single-line field. react-native-web ignores `submitBehavior`. */
+function preventBlurOnSubmit(event: KeyboardEvent): void {
+  if (event.key === 'Enter' && matchesTarget(event, 'input')) event.preventDefault();
 }
 
 /** The text field scrolls to text that is appended by code. */

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 
 import { expectFieldText, test } from './fixtures';
-import { tapEmoji } from './flows';
+import { selectOption, tapEmoji } from './flows';
 
 test("a computer's keyboard types through the engine", async ({ tryIt }) => {
   await tryIt.page.keyboard.type('cred ca maine ajung in bucuresti ');
@@ -25,6 +25,14 @@ test('clicking a key leaves the caret in the field', async ({ tryIt }) => {
   const { x, y } = await tryIt.getCenter(tryIt.getElement('key-d'));
   await tryIt.page.mouse.click(x, y);
   await tryIt.page.keyboard.type('a');
+  await expectFieldText(tryIt, 'da');
+});
+
+test("a computer's return key leaves the caret in the password field", async ({ tryIt }) => {
+  await selectOption(tryIt, 'Password');
+  // The delay lets a deferred blur run before the next key.
+  await tryIt.field.press('Enter', { delay: 100 });
+  await tryIt.page.keyboard.type('da');
   await expectFieldText(tryIt, 'da');
 });
 

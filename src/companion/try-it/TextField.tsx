@@ -41,6 +41,7 @@ export function TextField({ onInput }: { readonly onInput: InputHandler }): Reac
       selectionColor={colors.tint}
       multiline={!isSecure}
       secureTextEntry={isSecure}
+      submitBehavior={isSecure ? 'submit' : 'newline'}
       showSoftInputOnFocus={false}
       disableKeyboardShortcuts
       autoCapitalize="none"
