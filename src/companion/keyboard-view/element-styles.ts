@@ -13,6 +13,9 @@ const FONT_WEIGHTS: Record<ElementStyle['fontWeight'], TextStyle['fontWeight']> 
   semibold: '600',
 };
 
+/** In font sizes: how far the marks of Ă, Â and Î may extend past a line box without clipping. */
+const DIACRITIC_OVERFLOW = 0.125;
+
 export const PRESSED_STYLE: ViewStyle = { opacity: 0.5 };
 
 // Hundreds of elements share a few styles, so each style is converted once for each theme.
@@ -30,6 +33,7 @@ export function getNativeStyles(style: ElementStyle): NativeStyles {
 
 function createNativeStyles(style: ElementStyle): NativeStyles {
   const { borderColor, shadow, color, fontSize, textAlign } = style;
+  const labelPadding = Math.ceil(fontSize * DIACRITIC_OVERFLOW);
   return StyleSheet.create({
     box: {
       justifyContent: 'center',
@@ -41,6 +45,13 @@ function createNativeStyles(style: ElementStyle): NativeStyles {
       // A box-shadow blur is twice the equivalent Core Animation radius.
       ...(shadow && { boxShadow: `0 ${shadow.offsetY}px ${2 * shadow.radius}px ${shadow.color}` }),
     },
-    label: { color, fontSize, fontWeight: FONT_WEIGHTS[style.fontWeight], textAlign },
+    label: {
+      color,
+      fontSize,
+      fontWeight: FONT_WEIGHTS[style.fontWeight],
+      textAlign,
+      paddingVertical: labelPadding,
+      marginVertical: -labelPadding,
+    },
   });
 }
