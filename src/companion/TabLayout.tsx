@@ -31,7 +31,9 @@ export function TabLayout(): ReactNode {
             name={tab.route}
             options={{
               title: tab.title[language],
-              tabBarIcon: ({ color }) => <Icon name={tab.icon} color={color} />,
+              tabBarIcon: ({ color, focused }) => (
+                <Icon name={focused ? `${tab.icon}.fill` : tab.icon} color={color} />
+              ),
             }}
           />
         ))}

@@ -5,6 +5,7 @@ export interface Tab {
   /** The name of its file in src/app. */
   readonly route: string;
   readonly title: LocalizedText;
+  /** The selected tab shows the `.fill` variant of this icon. */
   readonly icon: AppIconName;
   /** The decorative letter of its header. */
   readonly letter: string;

@@ -13,7 +13,9 @@ const OPEN_CORPORA = [
   'Mozilla Common Voice, SART (CC0)',
   'RED, RONEC, MichiganNLP, KlusAI (MIT)',
   'Portal Legislativ / Ansvar Systems (Apache 2.0)',
-].join('; ');
+]
+  .map((corpora) => `\n•\u00A0${corpora}`)
+  .join('');
 
 const OTHER_CORPORA =
   'OpenSubtitles, XED, MuCoW, RO-NLI / MultiNLI, HPLT, CC-100, Ziarul Financiar, Digi24, Libertatea, Mediafax, ProTV, EVZ';
@@ -22,13 +24,13 @@ export const CREDITS: readonly Credit[] = [
   {
     title: { en: 'Word lists', ro: 'Listele de cuvinte' },
     note: {
-      en: 'The Romanian Hunspell dictionary, © Rospell Team (GPL 2.0, LGPL 2.1 or MPL 1.1), from dictionary-ro. English words from SCOWL, © Kevin Atkinson.',
-      ro: 'Dicționarul Hunspell pentru română, © Rospell Team (GPL 2.0, LGPL 2.1 sau MPL 1.1), din dictionary-ro. Cuvinte englezești din SCOWL, © Kevin Atkinson.',
+      en: 'The Romanian Hunspell dictionary, ©\u00A0Rospell Team (GPL 2.0, LGPL 2.1 or MPL 1.1), from dictionary-ro. English words from SCOWL, ©\u00A0Kevin Atkinson.',
+      ro: 'Dicționarul Hunspell pentru română, ©\u00A0Rospell Team (GPL 2.0, LGPL 2.1 sau MPL 1.1), din dictionary-ro. Cuvinte englezești din SCOWL, ©\u00A0Kevin Atkinson.',
     },
   },
   {
     title: { en: 'Openly licensed text', ro: 'Texte cu licență deschisă' },
-    note: { en: `Word statistics from ${OPEN_CORPORA}.`, ro: `Statistici din ${OPEN_CORPORA}.` },
+    note: { en: `Word statistics from:${OPEN_CORPORA}`, ro: `Statistici din:${OPEN_CORPORA}` },
   },
   {
     title: { en: 'Other public text', ro: 'Alte texte publice' },

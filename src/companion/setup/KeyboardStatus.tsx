@@ -29,7 +29,7 @@ export function KeyboardStatus({ isEnabled }: { readonly isEnabled: boolean }): 
   return (
     <Panel>
       <Row
-        leading={<Icon name={icon} color={colors[color]} size={28} />}
+        leading={<Icon name={icon} color={colors[color]} />}
         title={
           <AppText variant="strong" color={color}>
             {title[language]}

@@ -15,7 +15,9 @@ interface RowProps {
 export function Row({ title, note, leading, trailing }: RowProps): ReactNode {
   return (
     <View style={styles.row}>
-      {leading}
+      {leading !== undefined && (
+        <View style={note !== undefined && styles.topAligned}>{leading}</View>
+      )}
       <View style={styles.text}>
         <AppText>{title}</AppText>
         {note !== undefined && <AppText variant="note">{note}</AppText>}
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PANEL_PADDING,
     paddingVertical: 12,
   },
+  topAligned: { alignSelf: 'flex-start' },
   text: { flex: 1, gap: 2 },
 });

@@ -46,6 +46,9 @@ export function SegmentedPicker<Value extends string | number>({
       aria-label={label}
       style={[styles.group, { backgroundColor: colors[surface], borderColor: colors[border] }]}
     >
+      {surface === 'header' && (
+        <View style={[styles.insetFill, { backgroundColor: colors.headerLetter }]} />
+      )}
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -56,11 +59,11 @@ export function SegmentedPicker<Value extends string | number>({
             aria-label={option.label[language]}
             aria-checked={isSelected}
             hitSlop={0}
-            style={styles.segment}
+            style={[styles.segment, option.symbol === undefined && styles.textSegment]}
             onPress={() => !isSelected && onChange(option.value)}
           >
             {isSelected && (
-              <View style={[styles.highlight, { backgroundColor: colors[highlight] }]} />
+              <View style={[styles.insetFill, { backgroundColor: colors[highlight] }]} />
             )}
             <AppText
               variant="control"
@@ -79,7 +82,7 @@ export function SegmentedPicker<Value extends string | number>({
   );
 }
 
-const HIGHLIGHT_INSET = 4;
+const FILL_INSET = 4;
 
 const styles = StyleSheet.create({
   group: {
@@ -88,10 +91,11 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE },
-  highlight: {
+  textSegment: { minWidth: MIN_TOUCH_SIZE },
+  insetFill: {
     position: 'absolute',
-    inset: HIGHLIGHT_INSET,
-    borderRadius: CORNER_RADIUS - HIGHLIGHT_INSET,
+    inset: FILL_INSET,
+    borderRadius: CORNER_RADIUS - FILL_INSET,
   },
   symbol: { fontSize: 24, lineHeight: 32 },
 });

@@ -77,20 +77,29 @@ const KEYBOARD_ICONS: Record<IconName, IconShape> = {
   flag: { stroke: 'M5 21.5V4c5-3 9 3 15 0v10.5c-6 3-10-3-15 0' },
 };
 
+const CHECKLIST_BULLET = createCircle(6, 16.5, 2.75);
+const CHECKLIST = `M3 7.5l2.2 2.2L9.5 5M13 7.5h8M13 16.5h8${CHECKLIST_BULLET}`;
+const KEYBOARD_BODY =
+  'M4 5h16a2.5 2.5 0 0 1 2.5 2.5v9A2.5 2.5 0 0 1 20 19H4a2.5 2.5 0 0 1-2.5-2.5v-9A2.5 2.5 0 0 1 4 5z';
+const KEYBOARD_KEYS =
+  [6, 10, 14, 18].map((x) => createCircle(x, 8.6, 1.05) + createCircle(x, 11.9, 1.05)).join('') +
+  'M8 14.5h8a.9 .9 0 0 1 0 1.8H8a.9 .9 0 0 1 0-1.8z';
+const SLIDER_THUMBS = createCircle(15.5, 7.5, 2.75) + createCircle(8.5, 16.5, 2.75);
+const SLIDERS = `M3 7.5h9.7m5.6 0H21M3 16.5h2.7m5.6 0H21${SLIDER_THUMBS}`;
+const LOCK_BODY = 'M7 10.5h10a2 2 0 0 1 2 2V19a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2v-6.5a2 2 0 0 1 2-2z';
+const LOCK_KEYHOLE = 'M11.1 14.7a.9 .9 0 0 1 1.8 0v2.1a.9 .9 0 0 1-1.8 0z';
+const LOCK = `${LOCK_BODY}M8 10.5V7a4 4 0 0 1 8 0v3.5`;
+
 export const ICON_SHAPES = {
   ...KEYBOARD_ICONS,
-  checklist: { stroke: `M3 7.5l2.2 2.2L9.5 5M13 7.5h8M13 16.5h8${createCircle(6, 16.5, 2.75)}` },
-  keyboard: {
-    stroke:
-      'M4 5h16a2.5 2.5 0 0 1 2.5 2.5v9A2.5 2.5 0 0 1 20 19H4a2.5 2.5 0 0 1-2.5-2.5v-9A2.5 2.5 0 0 1 4 5zM5.8 8.8h.4m3.6 0h.4m3.6 0h.4m3.6 0h.4M5.8 12h.4m3.6 0h.4m3.6 0h.4m3.6 0h.4M8 15.4h8',
-  },
-  sliders: {
-    stroke: `M3 7.5h9.7m5.6 0H21M3 16.5h2.7m5.6 0H21${createCircle(15.5, 7.5, 2.75)}${createCircle(8.5, 16.5, 2.75)}`,
-  },
-  lock: {
-    stroke:
-      'M7 10.5h10a2 2 0 0 1 2 2V19a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2v-6.5a2 2 0 0 1 2-2zM8 10.5V7a4 4 0 0 1 8 0v3.5M12 14.7v2.1',
-  },
+  checklist: { stroke: CHECKLIST },
+  'checklist.fill': { stroke: CHECKLIST, fill: CHECKLIST_BULLET },
+  keyboard: { stroke: KEYBOARD_BODY, fill: KEYBOARD_KEYS },
+  'keyboard.fill': { stroke: KEYBOARD_BODY, fill: KEYBOARD_BODY + KEYBOARD_KEYS },
+  sliders: { stroke: SLIDERS },
+  'sliders.fill': { stroke: SLIDERS, fill: SLIDER_THUMBS },
+  lock: { stroke: LOCK, fill: LOCK_KEYHOLE },
+  'lock.fill': { stroke: LOCK, fill: LOCK_BODY + LOCK_KEYHOLE },
   'checkmark.circle': { stroke: `${RING}M7.8 12.4l2.9 3 5.5-6.6` },
   'minus.circle': { stroke: `${RING}M8 12h8` },
   warning: {
