@@ -16,9 +16,16 @@ textarea {
   scrollbar-width: none;
 }
 
+/* Inter, where installed, is closer to the widths of the iOS font than a Linux default is. */
+div[dir='auto']:where(:not([style*='Georgia'])),
+input,
+textarea {
+  font-family: -apple-system, BlinkMacSystemFont, Inter, system-ui, sans-serif !important;
+}
+
 /* On Linux, a text font can come first and draw some emoji in monochrome. */
 [data-testid^='emoji-'] > div {
-  font-family: 'Apple Color Emoji', 'Segoe UI Emoji', 'Noto Color Emoji', sans-serif;
+  font-family: 'Apple Color Emoji', 'Segoe UI Emoji', 'Noto Color Emoji', sans-serif !important;
 }
 
 /* Linux has no Georgia, and would fall back to a sans-serif font. */
