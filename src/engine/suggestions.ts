@@ -53,7 +53,10 @@ export function listSuggestions(
     compareByProbability,
   );
 
-  for (const { candidate } of isLocked ? [...spellings, ...ranked] : ranked) {
+  const otherForms = isLocked
+    ? spellings.filter(({ likeliestWord }) => !likeliestWord.isProperNoun)
+    : [];
+  for (const { candidate } of [...otherForms, ...ranked]) {
     const text = spellCandidate(candidate, request);
     const isAsTyped = text === typed.text;
     if ((isLocked && isAsTyped) || items.some((item) => item.text === text)) continue;

@@ -29,7 +29,6 @@ const INPUT_PATHS = [
 ];
 
 runCommand(async () => {
-  if (!process.env.LEAD && loadPackage()) return; // TUNING
   const inputHash = hashInputs();
   const isCurrent =
     existsSync(INPUT_HASH_PATH) && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash;

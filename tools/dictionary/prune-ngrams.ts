@@ -6,7 +6,7 @@ import type { TextGroup } from './text-group';
 import type { UnigramModel } from './unigram-model';
 
 /** Sets the package's size: an n-gram costs about 6 bytes. */
-const MAX_NGRAM_COUNT = 1_100_000;
+const MAX_NGRAM_COUNT = 1_060_000;
 const NO_WORD = 2 ** 32 - 1;
 
 interface MutableNode extends NgramNode {

@@ -73,8 +73,7 @@ export class SentenceContext {
 }
 
 export function readSentenceContext(model: LanguageModel, precedingText: string): SentenceContext {
-  return new SentenceContext(
-    model,
-    tokenize(normalizeLetters(precedingText.slice(-MAX_CONTEXT_LENGTH))),
-  );
+  // The word after a slash is an alternative to the one before it, not its successor: "și/sau".
+  const text = precedingText.slice(-MAX_CONTEXT_LENGTH).replace(/\/$/, ',');
+  return new SentenceContext(model, tokenize(normalizeLetters(text)));
 }
