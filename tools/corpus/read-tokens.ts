@@ -12,6 +12,7 @@ export interface Corpus {
 /** Receives the completed fraction of a step, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+const LOWER_CASE_START = /^\p{Ll}/u;
 const HTML_ENTITY = /&#?\w+;/g;
 
 /** Streams the tokens of every training sentence. */
@@ -41,6 +42,7 @@ export function countSourceBytes(sources: readonly Source[]): number {
   return sum(sources.map((source) => source.byteCount));
 }
 
-export function isSentenceInitial(tokens: readonly string[], index: number): boolean {
-  return tokens[index - 1] === SENTENCE_BOUNDARY;
+/** False for a sentence's first word, and for text that is written without capitals. */
+export function showsOwnCase(tokens: readonly string[], index: number): boolean {
+  return tokens[index - 1] !== SENTENCE_BOUNDARY && !LOWER_CASE_START.test(tokens[1]);
 }

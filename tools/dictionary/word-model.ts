@@ -4,7 +4,7 @@ import { COUNT_GROUPS, type CountGroup } from '../statistics/count-groups';
 import type { CorpusCounts } from '../statistics/count-files';
 import { countNgrams } from '../statistics/ngram-counter';
 import type { NgramCounts } from '../statistics/ngram-counts';
-import { isSentenceInitial } from '../corpus/read-tokens';
+import { showsOwnCase } from '../corpus/read-tokens';
 import { Vocabulary } from '../statistics/vocabulary';
 import { estimateUnseenFrequencies, type Inflections } from './inflections';
 import { TextGroup, type GroupWeights } from './text-group';
@@ -91,7 +91,7 @@ function countMessages(messages: readonly string[], vocabulary: Vocabulary): Pro
       const token = tokens[index];
       const lowerCaseToken = token.toLowerCase();
       if (!isEncodableForm(token)) return id;
-      if (isSentenceInitial(tokens, index))
+      if (!showsOwnCase(tokens, index))
         return vocabulary.forms[id] === token ? id : vocabulary.addWord(lowerCaseToken);
       return vocabulary.forms[id] === lowerCaseToken ? id : vocabulary.addWord(token);
     }),

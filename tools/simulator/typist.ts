@@ -61,8 +61,8 @@ export class Typist {
   /** Holds an element, by default long enough for any long press, and releases it. */
   pressElement(id: string, milliseconds = LONG_PRESS_MS, offset: Offset = CENTER): void {
     const point = this.locateElement(id, offset);
-    this.lowerFinger(point, milliseconds);
-    this.liftFinger(point);
+    this.startTouch(point, milliseconds);
+    this.endTouch(point);
   }
 
   tapSuggestion(word: string): void {
@@ -125,10 +125,10 @@ export class Typist {
       accessibility?.customActions?.some(({ label }) => label === character),
     );
     if (key === undefined) return false;
-    this.lowerFinger(getCenter(key.frame), LONG_PRESS_MS);
+    this.startTouch(getCenter(key.frame), LONG_PRESS_MS);
     const point = this.locateElement(`option-${character.toLowerCase()}`);
     this.simulator.sendEvent({ type: 'touchMove', id: TOUCH_ID, ...point });
-    this.liftFinger(point);
+    this.endTouch(point);
     return true;
   }
 
@@ -172,12 +172,12 @@ export class Typist {
     };
   }
 
-  private lowerFinger(point: Point, milliseconds: number): void {
+  private startTouch(point: Point, milliseconds: number): void {
     this.simulator.sendEvent({ type: 'touchDown', id: TOUCH_ID, ...point });
     this.simulator.advanceTime(milliseconds);
   }
 
-  private liftFinger(point: Point): void {
+  private endTouch(point: Point): void {
     this.simulator.sendEvent({ type: 'touchUp', id: TOUCH_ID, ...point });
     this.simulator.advanceTime(PAUSE_MS);
   }

@@ -3,9 +3,9 @@ import { createTemporaryDirectory } from '../../test/temporary-directory';
 import { listSources } from '../corpus/sources';
 import { countCorpus } from './count-corpus';
 import { encodeCountFiles, readCountFiles, type CorpusCounts } from './count-files';
-import { Vocabulary } from './vocabulary';
+import { FIRST_WORD_ID, Vocabulary } from './vocabulary';
 
-const LISTED_FORMS = new Set(['hai', 'la', 'mare', 'munte', 'azi', 'vin']);
+const LISTED_FORMS = new Set(['hai', 'la', 'mare', 'munte', 'azi', 'vin', 'brad', 'Brad']);
 
 async function countSentences(...sentences: string[]): Promise<CorpusCounts> {
   const rows = sentences.map((text, index) => `${index}\tron\t${text}\n`);
@@ -32,6 +32,11 @@ it('keeps no trigram that one sentence repeats', async () => {
 
 it('counts a duplicated sentence once', async () => {
   expect(listTrigrams(await countSentences('Hai la munte', 'Hai la munte'))).toEqual([]);
+});
+
+it('learns no lower-case name from text without capitals', async () => {
+  const { words, ngrams } = await countSentences('Hai la Brad', 'hai azi la brad', 'Vin la Brad');
+  expect(ngrams.unigrams.counts.at(-1)?.[FIRST_WORD_ID + words.indexOf('Brad')]).toBe(3);
 });
 
 it('reads back the counts that it wrote', async () => {

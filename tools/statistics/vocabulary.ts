@@ -1,5 +1,5 @@
 import { MARKERS, SENTENCE_BOUNDARY } from '../../src/romanian/tokenizer';
-import { isSentenceInitial } from '../corpus/read-tokens';
+import { showsOwnCase } from '../corpus/read-tokens';
 
 /** The markers have the first ids, and words follow UNKNOWN_ID. */
 export const SENTENCE_BOUNDARY_ID = MARKERS.indexOf(SENTENCE_BOUNDARY);
@@ -35,7 +35,7 @@ export class Vocabulary {
 
   encodeTokens(tokens: readonly string[]): number[] {
     return tokens.map((token, index) => {
-      const exactId = isSentenceInitial(tokens, index) ? undefined : this.findId(token);
+      const exactId = showsOwnCase(tokens, index) ? this.findId(token) : undefined;
       return exactId ?? this.idsByLowerCaseForm.get(token.toLowerCase()) ?? UNKNOWN_ID;
     });
   }

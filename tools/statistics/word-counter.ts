@@ -1,10 +1,10 @@
 import { isMarker } from '../../src/romanian/tokenizer';
-import { isSentenceInitial } from '../corpus/read-tokens';
+import { showsOwnCase } from '../corpus/read-tokens';
 import { copyText, dropRarerHalf } from '../corpus/word-table';
 
 export interface WordCount {
   total: number;
-  /** Occurrences that do not start a sentence. Only these show the word's own case. */
+  /** Occurrences inside a sentence that uses capitals. Only these show the word's own case. */
   inner: number;
 }
 
@@ -21,7 +21,7 @@ export class WordCounter {
       if (isMarker(token)) return;
       const count = this.counts.get(token) ?? this.insertWord(token);
       count.total++;
-      if (!isSentenceInitial(tokens, index)) count.inner++;
+      if (showsOwnCase(tokens, index)) count.inner++;
     });
     if (this.counts.size > this.capacity) dropRarerHalf(this.counts, ({ total }) => total);
   }
