@@ -2,8 +2,12 @@ import type { RevisableWord } from '../contract/engine';
 import { getCasing } from '../romanian/casing';
 import { hasDiacritic, stripDiacritics } from '../romanian/letters';
 import { getWordKey } from '../romanian/word-key';
+import { createUnlistedWord, type Word } from './dictionary/lexicon';
 import type { SentenceContext } from './model/sentence-context';
+import { getUnknownWordProbability } from './ranking/autocorrection';
+import { getFormLikelihood } from './ranking/form-likelihood';
 import { rankSpellings } from './ranking/spelling-choice';
+import { scoreNextToken, type SpellingQuery } from './ranking/spelling-evidence';
 import { keepsTypedHyphens, readTypedWord } from './typed-word';
 
 /** The lead that another spelling needs over the one on the screen. */
@@ -28,8 +32,25 @@ export function reviseWord(
   const spellings = context.model.lexicon
     .findSpellings(key)
     .filter(({ form, isOffensive }) => !isOffensive && keepsTypedHyphens(typed, form));
-  const ranked = rankSpellings(spellings, { context, typed, followingTokens, typedFormMargin });
+  const query = { context, typed, followingTokens, typedFormMargin };
+  const ranked = rankSpellings(spellings, query);
   const current = ranked.find(({ text }) => text === shown);
+  const addedHyphen = shown.length > typed.text.length;
+  if (current && addedHyphen && isLikelierUnknown(current.word, query)) return typed.text;
+
   const best = ranked.find(({ text }) => getCasing(text) === getCasing(shown));
   return current && best && best.score - current.score >= REVISION_MARGIN ? best.text : shown;
+}
+
+/** A name can spell a clitic group ("Lau", "l-au"), and only the next word shows that it is one. */
+function isLikelierUnknown(word: Word, query: SpellingQuery): boolean {
+  const { context, typed } = query;
+  const unknownProbability = getUnknownWordProbability(context, typed, []);
+  const wordProbability =
+    context.estimateProbability(word) * getFormLikelihood(context, typed, word);
+  const [afterUnknown, afterWord] = scoreNextToken(
+    [createUnlistedWord('', unknownProbability), word],
+    query,
+  );
+  return Math.log(unknownProbability) + afterUnknown > Math.log(wordProbability) + afterWord;
 }

@@ -12,9 +12,10 @@ const RERANKED_COUNT = 3;
 /** The network seldom raises a probability further, so a weaker correction is not reranked. */
 const MAX_NETWORK_FACTOR = 8;
 
-/** The share of words that the lexicon lacks, by how they are typed. */
+/** Fitted weights of a word that the lexicon lacks, by how it is typed. */
 const UNKNOWN_WORD_RATE = 0.001;
 const UNKNOWN_NAME_RATE = 1;
+const UNKNOWN_FIRST_WORD_RATE = 0.2;
 const UNKNOWN_ACRONYM_RATE = 0.3;
 const ALPHABET_SIZE = 26;
 /** Below 1, because long new words reuse whole stems, which letter trigrams cannot see. */
@@ -45,11 +46,12 @@ export function getUnknownWordProbability(
 function getNewWordFrequency(context: SentenceContext, { key, casing }: TypedWord): number {
   const spellingProbability =
     getKeyProbability(context.model.letterCosts, key) ** LETTER_MODEL_WEIGHT;
-  const isTypedAsName = casing === 'capitalized' && !context.isSentenceStart;
+  const capitalizedRate = context.isSentenceStart ? UNKNOWN_FIRST_WORD_RATE : UNKNOWN_NAME_RATE;
   const acronymFrequency =
     casing === 'upper' ? UNKNOWN_ACRONYM_RATE / ALPHABET_SIZE ** key.length : 0;
   return (
-    (isTypedAsName ? UNKNOWN_NAME_RATE : UNKNOWN_WORD_RATE) * spellingProbability + acronymFrequency
+    (casing === 'capitalized' ? capitalizedRate : UNKNOWN_WORD_RATE) * spellingProbability +
+    acronymFrequency
   );
 }
 

@@ -2,7 +2,7 @@ import type { Word } from '../dictionary/lexicon';
 import type { SentenceContext } from '../model/sentence-context';
 import { keepsTypedDiacritics, type TypedWord } from '../typed-word';
 
-const OMITTED_HYPHEN_LIKELIHOOD = 0.3;
+const OMITTED_HYPHEN_LIKELIHOOD = 0.2;
 const OMITTED_CAPITAL_LIKELIHOOD = 0.3;
 const LOWER_CASE_ACRONYM_LIKELIHOOD = 0.01;
 const CAPITALIZED_COMMON_WORD_LIKELIHOOD = 0.03;

@@ -13,14 +13,14 @@ export interface Popup {
 const PADDING = 4;
 const MIN_OPTION_WIDTH = 44;
 const MAX_OPTION_WIDTH = 92;
-const MAX_HEIGHT = 54;
+const PREFERRED_HEIGHT = 54;
 const ANCHOR_GAP = 3;
 const EDGE_MARGIN = 2;
 
 /** Returns a frame above `anchor`. iOS clips whatever leaves the keyboard, so it stays inside. */
 export function createFrameAbove(anchor: Rect, x: number, width: number, metrics: Metrics): Rect {
   const availableHeight = Math.max(anchor.y, metrics.barHeight) - ANCHOR_GAP - EDGE_MARGIN;
-  const height = Math.min(MAX_HEIGHT, availableHeight);
+  const height = Math.min(Math.max(PREFERRED_HEIGHT, anchor.height), availableHeight);
   return createRect(
     clamp(x, EDGE_MARGIN, metrics.width - width - EDGE_MARGIN),
     EDGE_MARGIN + availableHeight - height,

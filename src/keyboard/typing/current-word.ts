@@ -4,7 +4,7 @@ import {
   type Token,
   type TypingContext,
 } from '../../contract/engine';
-import { normalizeLetters } from '../../romanian/letters';
+import { hasDiacritic, normalizeLetters } from '../../romanian/letters';
 import { getTrailingChunk, isInLiteral } from '../../romanian/literals';
 import { getTrailingWord, getWordContinuation } from '../../romanian/words';
 import type { KeyboardState } from '../state';
@@ -89,7 +89,7 @@ function createTypingContext(
     revisableWord: canRevise ? revisableWord : undefined,
     restoresDiacritics,
     correctsTypos,
-    userTypesDiacritics: state.typedDiacriticScore > 0,
+    userTypesDiacritics: state.typedDiacriticScore > 0 || hasDiacritic(word),
     userWords: findSimilarForms(state.learnedWords.learned, word).concat(
       findSimilarForms(state.systemLexicon.contactNames, word),
     ),
