@@ -5,6 +5,7 @@ import type { Candidate } from './candidates/candidate';
 import { findPrefixMatches, type PrefixMatch } from './candidates/prefix-search';
 import { findSpaceSlipCandidates } from './candidates/space-slips';
 import { findTypedSpellings } from './candidates/spellings';
+import { BORDER_TOUCH_LIKELIHOOD } from './candidates/typing-errors';
 import { findTypoCandidates } from './candidates/typos';
 import type { UserWords } from './candidates/user-words';
 import { NO_ENTRY } from './dictionary/lexicon';
@@ -19,9 +20,6 @@ import { spellCandidate } from './ranking/spell-candidate';
 import { rankSpellings, type ScoredSpelling } from './ranking/spelling-choice';
 import type { SpellingQuery } from './ranking/spelling-evidence';
 import { keepsTypedCapitals, needsOnlyDiacritics } from './typed-word';
-
-/** A single letter, or letters that spell a word, are corrected only for a touch near a border. */
-const MIN_BORDER_TOUCH_LIKELIHOOD = 0.03;
 
 export interface InterpretationRequest extends SpellingQuery {
   readonly userWords: UserWords;
@@ -115,8 +113,9 @@ export class Interpretation {
     const minProbability =
       MIN_AUTOCORRECT_RATIO * this.getExactProbability() + this.getUnknownProbability();
     const correction = selectConfidentCorrection(context, typed, corrections, minProbability);
+    // Such letters are probably meant, unless a touch was close to another key.
     const needsBorderTouch = this.spellsKnownWord || typed.key.length === 1;
-    const minLikelihood = needsBorderTouch ? MIN_BORDER_TOUCH_LIKELIHOOD : 0;
+    const minLikelihood = needsBorderTouch ? BORDER_TOUCH_LIKELIHOOD : 0;
     return correction && correction.likelihood >= minLikelihood ? correction : undefined;
   }
 

@@ -35,5 +35,6 @@ export function computeNextLetterProbabilities(
         total += likelihood * probability;
       });
   });
-  return probabilities.map((probability) => probability / total);
+  for (let index = 0; index < LETTER_COUNT; index++) probabilities[index] /= total;
+  return probabilities;
 }

@@ -14,8 +14,9 @@ import { SCORE_TEMPERATURE } from './ranking/spelling-choice';
 const SLOT_COUNT = 3;
 const RERANKED_COUNT = 6;
 
-/** Below this share of the last slot's probability, reranking does not bring a word to the bar. */
-const MIN_CONTENDER_SHARE = 0.3;
+// A candidate below either share of a slot's probability is not worth a call to the network.
+const MIN_SHARE_OF_FIRST_SLOT = 0.01;
+const MIN_SHARE_OF_LAST_SLOT = 0.3;
 
 export function listPredictions(context: SentenceContext): Suggestion[] {
   const ranked = rankCandidates(context, findPredictionCandidates(context));
@@ -70,9 +71,13 @@ function rerankContenders(
   ranked: readonly RankedCandidate[],
   maxCount: number,
 ): RankedCandidate[] {
-  const minProbability = MIN_CONTENDER_SHARE * (ranked[SLOT_COUNT - 1]?.probability ?? 0);
-  const contenders = ranked.filter(({ probability }) => probability >= minProbability);
-  return rerankCandidates(context, contenders, maxCount);
+  const minProbability = Math.max(
+    MIN_SHARE_OF_FIRST_SLOT * (ranked[0]?.probability ?? 0),
+    MIN_SHARE_OF_LAST_SLOT * (ranked[SLOT_COUNT - 1]?.probability ?? 0),
+  );
+  let count = 0;
+  while (count < maxCount && ranked[count]?.probability >= minProbability) count++;
+  return rerankCandidates(context, ranked, count).concat(ranked.slice(count, maxCount));
 }
 
 /** Divides the probability of the typed letters among their spellings, by score. */

@@ -6,7 +6,7 @@ import { matchUserWords } from './candidates/user-words';
 import { Interpretation } from './interpretation';
 import { memoize } from './memoize';
 import type { LanguageModel } from './model/language-model';
-import { readSentenceContext, type SentenceContext } from './model/sentence-context';
+import { readSentenceContext } from './model/sentence-context';
 import { REPLACEMENT_MARGIN } from './ranking/spelling-choice';
 import { reviseWord } from './revision';
 import { readTypedWord } from './typed-word';

@@ -9,7 +9,13 @@ import {
 } from '../dictionary/word-graph';
 import type { LanguageModel } from '../model/language-model';
 import type { TypedWord } from '../typed-word';
-import { listPossibleErrors, MAX_DISTANCE, SUBSTITUTION, type LetterError } from './typing-errors';
+import {
+  BORDER_TOUCH_LIKELIHOOD,
+  listPossibleErrors,
+  MAX_DISTANCE,
+  SUBSTITUTION,
+  type LetterError,
+} from './typing-errors';
 
 /** A prefix in the lexicon that all the typed letters could stand for. */
 export interface PrefixMatch {
@@ -36,11 +42,15 @@ const MAX_VISIT_COUNT = 2000;
 /** By the number of letters left: only a part of a prefix's mass goes on to match them. */
 const LOOKAHEAD_FACTORS = [1, 10, 100];
 const MAX_LOOKAHEAD_FACTOR = 200;
+/** Several letters that start a common word hide no early error, border touches aside. */
+const TRUSTED_PREFIX_MASS = 1e-6;
+const MIN_TRUSTED_PREFIX_LENGTH = 4;
+const UNTRUSTED_TAIL_LENGTH = 2;
 const EXACT_PREFIX_LENGTH = 2;
 
 export function findPrefixMatches(model: LanguageModel, typed: TypedWord): PrefixMatch[] {
   const search = new PrefixSearch(model, typed);
-  search.extendSearch(SINGLE_ERROR_LIKELIHOOD);
+  search.extendSearch(typed.key.length === 1 ? BORDER_TOUCH_LIKELIHOOD : SINGLE_ERROR_LIKELIHOOD);
   if (search.bestProbability < SUFFICIENT_PROBABILITY) search.extendSearch(0);
   return search.matches;
 }
@@ -53,6 +63,7 @@ class PrefixSearch {
   private minLikelihood = Infinity;
   private maxLikelihood = Infinity;
   private visitCount = 0;
+  private trustedLetterCount = 0;
   private readonly graph: WordGraph;
   private readonly ngrams: NgramTable;
   /** The typed letters, then END_LABEL. */
@@ -94,11 +105,13 @@ class PrefixSearch {
     const errors = this.errors[index];
     const minProbability =
       this.minProbability * (LOOKAHEAD_FACTORS[remainingCount] ?? MAX_LOOKAHEAD_FACTOR);
+    const minLikelihood =
+      index < this.trustedLetterCount ? BORDER_TOUCH_LIKELIHOOD : this.minLikelihood;
     let mass = -1;
     for (let errorIndex = 0; errorIndex < errors.length; errorIndex++) {
       const error = errors[errorIndex];
       const nextLikelihood = likelihood * error.likelihood;
-      if (nextLikelihood < this.minLikelihood || nextLikelihood * maxMass < minProbability) return;
+      if (nextLikelihood < minLikelihood || nextLikelihood * maxMass < minProbability) return;
       if (distance + error.distance > MAX_DISTANCE) continue;
       if (mass < 0) mass = this.ngrams.getUnigramMass(position);
       if (nextLikelihood * mass < minProbability) return;
@@ -172,6 +185,14 @@ class PrefixSearch {
     const completionMass = isCompletable ? this.ngrams.getUnigramMass(position) : 0;
     const probability = likelihood * (wordMass + COMPLETION_SHARE * completionMass);
     if (probability < this.minProbability || likelihood >= this.maxLikelihood) return;
+    const letterCount = this.labels.length - 1;
+    if (
+      distance === 0 &&
+      completionMass >= TRUSTED_PREFIX_MASS &&
+      letterCount >= MIN_TRUSTED_PREFIX_LENGTH
+    ) {
+      this.trustedLetterCount = letterCount - UNTRUSTED_TAIL_LENGTH;
+    }
     this.bestProbability = Math.max(this.bestProbability, probability);
     this.minProbability = Math.max(this.minProbability, BEAM_RATIO * probability);
     this.matches.push({ position, wordPosition, likelihood, distance, isCompletable });

@@ -26,6 +26,9 @@ const TYPED_LETTER_COUNTS = {
 
 export const MAX_DISTANCE = 2;
 
+/** The least likelihood of a key that the touch nearly hit. */
+export const BORDER_TOUCH_LIKELIHOOD = 0.03;
+
 const NEIGHBOR_DISTANCE = 0.5;
 /** The chance of aiming at a neighboring key by mistake, wherever the finger then lands. */
 const NEIGHBOR_LIKELIHOOD = 3e-3;

@@ -17,7 +17,6 @@ const MARK_KIND_COUNT = 4;
 
 export const MAX_ENTRY_LENGTH = MAX_TOKEN_LENGTH * MARK_KIND_COUNT + 2;
 
-const END = String.fromCharCode(END_LABEL);
 const ENCODABLE_FORM = /^[a-zăâîșț]+(-[a-zăâîșț]+)*$/i;
 const MARKED_LETTERS: Readonly<Record<string, string>> = { a: 'ă', i: 'î', s: 'ș', t: 'ț' };
 
