@@ -3,6 +3,7 @@ import type { NgramTable } from '../dictionary/ngram-table';
 import {
   HAS_SIBLING_FLAG,
   LABEL_MASK,
+  MAX_LETTER_EDGE_COUNT,
   TARGET_SHIFT,
   type GraphPosition,
   type WordGraph,
@@ -147,7 +148,7 @@ class PrefixSearch {
         if (!graph.hasPath(edges[edge] >>> TARGET_SHIFT, labels, nextIndex, exactEnd)) continue;
         const next = graph.followEdge(position, edge);
         this.visitPosition(next, nextIndex, likelihood, distance, isCompletable, mass);
-      } while (edges[edge++] & HAS_SIBLING_FLAG);
+      } while (edges[edge++] & HAS_SIBLING_FLAG && edge < position.node + MAX_LETTER_EDGE_COUNT);
     } else {
       const next = this.followIntendedLetters(error, position, index);
       if (!next || !graph.hasPath(next.node, labels, nextIndex, exactEnd)) return;

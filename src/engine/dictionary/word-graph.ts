@@ -15,6 +15,10 @@ export const LABEL_MASK = 0xff;
 export const HAS_SIBLING_FLAG = 0x100;
 export const TARGET_SHIFT = 9;
 
+// These bound every scan of a node's edges, so that corrupt sibling flags cannot cause a hang.
+export const MAX_LETTER_EDGE_COUNT = 27;
+const MAX_EDGE_COUNT = LABEL_MASK + 1;
+
 export interface WordGraphArrays {
   readonly edges: Uint32Array;
   readonly wideEdgeOffsets: Uint32Array;
@@ -64,11 +68,12 @@ export class WordGraph {
       return labelSet & labelBit ? node + countBits(labelSet & (labelBit - 1)) : -1;
     }
     const edges = this.edges;
-    for (let edge = node; ; edge++) {
+    for (let edge = node; edge < node + MAX_LETTER_EDGE_COUNT; edge++) {
       const value = edges[edge];
       if ((value & LABEL_MASK) >= label) return (value & LABEL_MASK) === label ? edge : -1;
-      if ((value & HAS_SIBLING_FLAG) === 0) return -1;
+      if ((value & HAS_SIBLING_FLAG) === 0) break;
     }
+    return -1;
   }
 
   /** Whether `labels` from `start` to `end` can be followed from `node`. */
@@ -100,7 +105,7 @@ export class WordGraph {
     const children: GraphPosition[] = [];
     let edge = position.node;
     do children.push(this.followEdge(position, edge));
-    while (this.edges[edge++] & HAS_SIBLING_FLAG);
+    while (this.edges[edge++] & HAS_SIBLING_FLAG && children.length < MAX_LETTER_EDGE_COUNT);
     return children;
   }
 
@@ -114,7 +119,9 @@ export class WordGraph {
       const isWide = edge < this.wideEdgeCount;
       const offsets = isWide ? this.wideOffsets : this.narrowOffsets;
       const base = isWide ? 0 : this.wideEdgeCount;
-      while (edges[edge] & HAS_SIBLING_FLAG && offsets[edge + 1 - base] <= remainder) edge++;
+      for (const limit = edge + MAX_EDGE_COUNT; edge < limit; edge++) {
+        if (!(edges[edge] & HAS_SIBLING_FLAG) || offsets[edge + 1 - base] > remainder) break;
+      }
       remainder -= offsets[edge - base];
       labels.push(edges[edge] & LABEL_MASK);
       edge = edges[edge] >>> TARGET_SHIFT;
