@@ -16,7 +16,7 @@ const WIDE_REPLACEMENT_MARGIN = 20;
 
 /** A revision of the previous word does not make a spelling win that is rarer than this. */
 const MIN_RIVAL_FREQUENCY_SHARE = 0.005;
-const CONTEXT_CACHE_CAPACITY = 8;
+const CONTEXT_CACHE_CAPACITY = 6;
 
 export interface WordDecision {
   readonly interpretation: Interpretation;

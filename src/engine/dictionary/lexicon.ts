@@ -42,8 +42,8 @@ function createWord(entry: number, form: string, frequency: number, flags: numbe
 
 const KEY = /^[a-z]+$/;
 const MAX_SPELLING_COUNT = 32;
-const WORD_CACHE_CAPACITY = 1024;
-const KEY_CACHE_CAPACITY = 256;
+const WORD_CACHE_CAPACITY = 512;
+const KEY_CACHE_CAPACITY = 128;
 
 export class Lexicon {
   readonly graph: WordGraph;

@@ -21,7 +21,7 @@ export interface Network {
 
 // Consecutive calls share most of their preceding tokens and candidates.
 const CONTEXT_CACHE_CAPACITY = 64;
-const CANDIDATE_CACHE_CAPACITY = 768;
+const CANDIDATE_CACHE_CAPACITY = 256;
 
 /** Reads trained weights in place. Throws if `bytes` is malformed or not 8-byte aligned. */
 export function openNetwork(bytes: Uint8Array): Network {
