@@ -6,7 +6,10 @@ export class InputError extends Error {}
 /** Runs the main function of a command-line tool, and exits with status 1 if it fails. */
 export function runCommand(main: () => Promise<void>): void {
   // A reader such as `head` may close the pipe early.
-  process.stdout.on('error', () => process.exit());
+  process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+    if (error.code !== 'EPIPE') throw error;
+    process.exit();
+  });
   main().catch((error: NodeJS.ErrnoException) => {
     const isInputError =
       error instanceof InputError ||
