@@ -36,6 +36,7 @@ export class Interpretation {
   /** Whether the letters need nothing but diacritics to be one of those. */
   private readonly spellsKnownWord: boolean;
   private matches: readonly PrefixMatch[] | undefined;
+  private exactProbability: number | undefined;
   private corrections: readonly RankedCandidate[] | undefined;
 
   constructor(readonly request: InterpretationRequest) {
@@ -69,6 +70,10 @@ export class Interpretation {
 
   /** The probability that the letters were typed without error, over all their spellings. */
   getExactProbability(): number {
+    return (this.exactProbability ??= this.computeExactProbability());
+  }
+
+  private computeExactProbability(): number {
     if (this.spellings.length === 0) return 0;
     const { context, typed } = this.request;
     const spellings = this.spellings.map(({ word }) => word);
